@@ -1,18 +1,20 @@
 import { isGenderAllowed, isSideAllowed } from './genderMode.js';
 import { getRequestedPartnerIds } from './pairingConstraints.js';
 import { sortWaitingPlayers } from './queueOrder.js';
-import type { LineUp, Selection, WaitingPlayer } from './rotation.types.js';
+import type { LineUp, PlayerLineUp, Selection, WaitingPlayer } from './rotation.types.js';
 
 /** How many players from the front of the queue compete for a court. */
 const CANDIDATE_COUNT = 12;
 
 /** One way to fill the court. */
-export interface LineUpOption {
+export interface LineUpOption extends PlayerLineUp {
   lineUp: LineUp;
-  sideA: WaitingPlayer[];
-  sideB: WaitingPlayer[];
   /** The players that this option takes from the queue. */
   selectedPlayers: WaitingPlayer[];
+}
+
+export function isCourtEmpty({ sideA, sideB }: PlayerLineUp): boolean {
+  return sideA.length + sideB.length === 0;
 }
 
 function getIds(players: WaitingPlayer[]): string[] {
@@ -66,29 +68,39 @@ function listCombinations<T>(items: T[], size: number): T[][] {
   );
 }
 
+function listSideOptions(
+  candidates: WaitingPlayer[],
+  placedSide: WaitingPlayer[],
+  { playersPerSide, genderMode }: Selection,
+) {
+  return listCombinations(candidates, playersPerSide - placedSide.length)
+    .map((addedPlayers) => {
+      const players = [...placedSide, ...addedPlayers];
+      return { addedPlayers, players, ids: getIds(players) };
+    })
+    .filter(({ players }) => isSideAllowed(players, genderMode));
+}
+
 /** Every way to fill the open slots from `candidates` that meets `genderMode`. */
 export function listLineUpOptions(
   candidates: WaitingPlayer[],
-  { placedPlayers, playersPerSide, genderMode }: Selection,
+  selection: Selection,
 ): LineUpOption[] {
-  const listSides = (placedSide: WaitingPlayer[]) =>
-    listCombinations(candidates, playersPerSide - placedSide.length)
-      .map((addedPlayers) => ({ addedPlayers, players: [...placedSide, ...addedPlayers] }))
-      .filter(({ players }) => isSideAllowed(players, genderMode));
-  const sideAOptions = listSides(placedPlayers.sideA);
-  const sideBOptions = listSides(placedPlayers.sideB);
-  // On an empty court both lists are equal, and swapping the sides gives the same game.
-  const isCourtEmpty = placedPlayers.sideA.length + placedPlayers.sideB.length === 0;
-
-  return sideAOptions.flatMap((sideA, index) =>
-    sideBOptions
-      .slice(isCourtEmpty ? index + 1 : 0)
-      .filter((sideB) => !sideB.addedPlayers.some((player) => sideA.addedPlayers.includes(player)))
-      .map((sideB) => ({
-        lineUp: { sideA: getIds(sideA.players), sideB: getIds(sideB.players) },
+  const { placedPlayers } = selection;
+  const sideAOptions = listSideOptions(candidates, placedPlayers.sideA, selection);
+  const sideBOptions = listSideOptions(candidates, placedPlayers.sideB, selection);
+  const options: LineUpOption[] = [];
+  for (const [index, sideA] of sideAOptions.entries()) {
+    // On an empty court both lists are equal, and swapping the sides gives the same game.
+    for (const sideB of sideBOptions.slice(isCourtEmpty(placedPlayers) ? index + 1 : 0)) {
+      if (sideB.addedPlayers.some((player) => sideA.addedPlayers.includes(player))) continue;
+      options.push({
+        lineUp: { sideA: sideA.ids, sideB: sideB.ids },
         sideA: sideA.players,
         sideB: sideB.players,
         selectedPlayers: [...sideA.addedPlayers, ...sideB.addedPlayers],
-      })),
-  );
+      });
+    }
+  }
+  return options;
 }

@@ -1,11 +1,14 @@
 import type { LineUp, PairingConstraint } from './rotation.types.js';
 
-function isConstraintMet({ sideA, sideB }: LineUp, { type, userIds }: PairingConstraint): boolean {
-  const countOnSideA = userIds.filter((userId) => sideA.includes(userId)).length;
-  const countOnSideB = userIds.filter((userId) => sideB.includes(userId)).length;
-  return type === 'apart'
-    ? countOnSideA + countOnSideB < 2
-    : countOnSideA !== 1 && countOnSideB !== 1;
+function findSide({ sideA, sideB }: LineUp, userId: string): 'A' | 'B' | undefined {
+  if (sideA.includes(userId)) return 'A';
+  return sideB.includes(userId) ? 'B' : undefined;
+}
+
+function isConstraintMet(lineUp: LineUp, { type, userIds }: PairingConstraint): boolean {
+  const firstSide = findSide(lineUp, userIds[0]);
+  const secondSide = findSide(lineUp, userIds[1]);
+  return type === 'together' ? firstSide === secondSide : !firstSide || !secondSide;
 }
 
 export function findUnmetConstraints<T extends PairingConstraint>(

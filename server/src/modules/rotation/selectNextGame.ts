@@ -1,6 +1,8 @@
-import { getCandidates, listLineUpOptions, type LineUpOption } from './candidates.js';
+import { getCandidates, isCourtEmpty, listLineUpOptions, type LineUpOption } from './candidates.js';
+import { getPlayerIds } from './gameHistory.js';
 import { keepLowest, type Criterion } from './keepLowest.js';
 import { findUnmetConstraints } from './pairingConstraints.js';
+import { compareQueuePriority } from './queueOrder.js';
 import type { LineUp, Selection, SelectionInput, WaitingPlayer } from './rotation.types.js';
 import { createModeCriteria } from './selectionCriteria.js';
 
@@ -21,21 +23,38 @@ function applyDefaults(input: SelectionInput): Selection {
   };
 }
 
+/** Drops the games and constraints that involve nobody who can be in this game, for speed. */
+function narrowToCandidates(selection: Selection, candidates: WaitingPlayer[]): Selection {
+  const { placedPlayers, previousGames, pairingConstraints } = selection;
+  const userIds = new Set(
+    [...candidates, ...placedPlayers.sideA, ...placedPlayers.sideB].map((player) => player.id),
+  );
+  const includesCandidate = (ids: string[]) => ids.some((id) => userIds.has(id));
+  return {
+    ...selection,
+    previousGames: previousGames.filter((game) => includesCandidate(getPlayerIds(game))),
+    pairingConstraints: pairingConstraints.filter((entry) => includesCandidate(entry.userIds)),
+  };
+}
+
 /**
  * Constraints outrank the mode's criteria, with one exception that prevents starvation: an empty
- * court takes the head of the queue, even if that player's constraints cannot be met.
+ * court takes `queueHead` or a player tied with it, even if that leaves a constraint unmet.
  */
 function createConstraintCriteria(
-  [queueHead]: WaitingPlayer[],
-  { pairingConstraints, placedPlayers }: Selection,
+  queueHead: WaitingPlayer | undefined,
+  { pairingConstraints, placedPlayers, selectionMode }: Selection,
 ): Criterion<LineUpOption>[] {
-  if (pairingConstraints.length === 0) return [];
+  if (!queueHead || pairingConstraints.length === 0) return [];
+  const isFirstInQueue = (player: WaitingPlayer) =>
+    compareQueuePriority(player, queueHead, selectionMode) === 0;
+  const skipsFirstInQueue = ({ selectedPlayers }: LineUpOption) =>
+    selectedPlayers.some(isFirstInQueue) ? 0 : 1;
   const countUnmetConstraints = ({ lineUp }: LineUpOption) =>
     findUnmetConstraints(lineUp, pairingConstraints).length;
-  const skipsQueueHead = ({ selectedPlayers }: LineUpOption) =>
-    selectedPlayers.some((player) => player === queueHead) ? 0 : 1;
-  const isCourtEmpty = placedPlayers.sideA.length + placedPlayers.sideB.length === 0;
-  return isCourtEmpty ? [skipsQueueHead, countUnmetConstraints] : [countUnmetConstraints];
+  return isCourtEmpty(placedPlayers)
+    ? [skipsFirstInQueue, countUnmetConstraints]
+    : [countUnmetConstraints];
 }
 
 /**
@@ -43,10 +62,11 @@ function createConstraintCriteria(
  * under `genderMode`. The result does not depend on the order of `waitingPlayers`.
  */
 export function selectNextGame(input: SelectionInput): LineUp | null {
-  const selection = applyDefaults(input);
-  const candidates = getCandidates(selection);
+  const fullSelection = applyDefaults(input);
+  const candidates = getCandidates(fullSelection);
+  const selection = narrowToCandidates(fullSelection, candidates);
   const [bestOption] = keepLowest(listLineUpOptions(candidates, selection), [
-    ...createConstraintCriteria(candidates, selection),
+    ...createConstraintCriteria(candidates[0], selection),
     ...createModeCriteria(candidates, selection),
   ]);
   return bestOption?.lineUp ?? null;

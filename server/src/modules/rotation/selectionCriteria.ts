@@ -6,13 +6,14 @@ import { compareQueuePriority, getQueueGameCount } from './queueOrder.js';
 import type { Selection, WaitingPlayer } from './rotation.types.js';
 
 /** The cost of `minimizeRepeats`, per unit. docs/algorithms.md explains each term. */
-export const MIX_WEIGHTS = {
-  earlierPartnership: 10,
-  earlierGameWithSamePlayers: 30,
-  squaredGradeGap: 2,
+const MIX_WEIGHTS = {
+  earlierPartnership: 20,
+  earlierGameWithSamePlayers: 50,
+  gradeGap: 1,
+  gradeGapAboveOne: 18,
   earlierOpposition: 1,
-  gamePlayed: 6,
-  minuteWaited: 0.5,
+  gamePlayed: 15,
+  minuteWaited: 0.6,
 };
 
 function sumBy<T>(items: T[], getValue: (item: T) => number): number {
@@ -67,16 +68,19 @@ function createMinimizeRepeatsCriteria(
     selectedPlayers.some((player) => player === candidates[0]) ? 0 : 1;
 
   const countSkippedWithTwoFewerGames = ({ selectedPlayers }: LineUpOption) => {
-    const highestGameCount = Math.max(...selectedPlayers.map(getGameCount));
-    return candidates.filter(
-      (player) => getGameCount(player) <= highestGameCount - 2 && !selectedPlayers.includes(player),
-    ).length;
+    const skippedPlayers = candidates.filter((player) => !selectedPlayers.includes(player));
+    return sumBy(
+      selectedPlayers,
+      (player) =>
+        skippedPlayers.filter((other) => getGameCount(other) <= getGameCount(player) - 2).length,
+    );
   };
 
   const computeCost = (option: LineUpOption) =>
     MIX_WEIGHTS.earlierPartnership * countPartnerships(option, history) +
     MIX_WEIGHTS.earlierGameWithSamePlayers * history.countGamesWithSamePlayers(option.lineUp) +
-    MIX_WEIGHTS.squaredGradeGap * getGradeGap(option) ** 2 +
+    MIX_WEIGHTS.gradeGap * getGradeGap(option) +
+    MIX_WEIGHTS.gradeGapAboveOne * Math.max(0, getGradeGap(option) - 1) +
     MIX_WEIGHTS.earlierOpposition * countOppositions(option, history) +
     MIX_WEIGHTS.gamePlayed * sumBy(option.selectedPlayers, getGameCount) -
     MIX_WEIGHTS.minuteWaited * sumBy(option.selectedPlayers, getMinutesWaited);

@@ -2,10 +2,10 @@ import { createRandom } from './random.js';
 import type { ScheduleState } from './scheduleState.js';
 
 const SEED = 1;
-const ITERATIONS_PER_SLOT = 4000;
-const MAX_ITERATION_COUNT = 1_000_000;
-const START_TEMPERATURE = 1.5;
-const END_TEMPERATURE = 0.2;
+const ITERATIONS_PER_SLOT = 2000;
+const MAX_ITERATION_COUNT = 500_000;
+const START_TEMPERATURE = 1.2;
+const END_TEMPERATURE = 0.15;
 
 /**
  * The rounds in which to swap a player who plays in `round` with another player, such that the
@@ -48,10 +48,11 @@ export function annealSchedule(state: ScheduleState, initialGameCounts: number[]
     ITERATIONS_PER_SLOT * state.roundCount * state.playingSlotCount,
   );
   const coolingFactor = (END_TEMPERATURE / START_TEMPERATURE) ** (1 / iterationCount);
+  const lowerBound = state.computeLowerBound();
   let temperature = START_TEMPERATURE;
   let best = { cost: state.cost, slots: state.copySlots() };
 
-  for (let iteration = 0; iteration < iterationCount && best.cost > 0; iteration++) {
+  for (let iteration = 0; iteration < iterationCount && best.cost > lowerBound; iteration++) {
     temperature *= coolingFactor;
     const round = random.getIndex(state.roundCount);
     const player = state.getPlayer(round, random.getIndex(state.playingSlotCount));

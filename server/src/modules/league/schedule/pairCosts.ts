@@ -1,20 +1,34 @@
-/** How often each pair of player indexes meets in one role (partners or opponents). */
+/** The cost of one more meeting of a pair that already has `meetingCount`. Must not decrease. */
+export type MeetingCost = (meetingCount: number) => number;
+
+/** How often each pair of player indexes meets in one role: as partners, or as opponents. */
 export class PairCosts {
   private readonly counts: Int32Array;
 
-  /** `getMeetingCost` prices one more meeting of a pair that already has `meetingCount`. */
   constructor(
     private readonly playerCount: number,
-    private readonly getMeetingCost: (meetingCount: number) => number,
+    private readonly getMeetingCost: MeetingCost,
   ) {
     this.counts = new Int32Array(playerCount * playerCount);
   }
 
   /** Adds or removes one meeting, and returns the change in cost. */
   updatePair(first: number, second: number, change: 1 | -1): number {
-    const index = Math.min(first, second) * this.playerCount + Math.max(first, second);
+    const index = first * this.playerCount + second;
     const count = this.counts[index] ?? 0;
     this.counts[index] = count + change;
-    return change === 1 ? this.getMeetingCost(count) : -this.getMeetingCost(count - 1);
+    this.counts[second * this.playerCount + first] = count + change;
+    return change * this.getMeetingCost(change === 1 ? count : count - 1);
+  }
+
+  /** The cost that the current number of meetings would have if spread evenly over all pairs. */
+  computeLowerBound(): number {
+    const pairCount = (this.playerCount * (this.playerCount - 1)) / 2;
+    const meetingCount = this.counts.reduce((sum, count) => sum + count, 0) / 2;
+    let cost = 0;
+    for (let meetingIndex = 0; meetingIndex < meetingCount; meetingIndex++) {
+      cost += this.getMeetingCost(Math.floor(meetingIndex / pairCount));
+    }
+    return cost;
   }
 }

@@ -49,16 +49,28 @@ export class ScheduleState {
     this.slotByPlayer = Int32Array.from(
       rounds.flatMap((round) => round.map((_, player) => round.indexOf(player))),
     );
-    this.partners = new PairCosts(playerCount, (count) => WEIGHTS.repeatedPartner * count);
-    this.opponents = new PairCosts(
-      playerCount,
-      (count) =>
-        WEIGHTS.repeatedOpponent * count +
-        WEIGHTS.opponentOverBound * Math.max(0, count + 1 - opponentBound) ** 2,
-    );
-    for (const pair of previousPairs.partners) this.partners.updatePair(...pair, 1);
-    for (const pair of previousPairs.opponents) this.opponents.updatePair(...pair, 1);
+    const getPartnerCost = (count: number) => WEIGHTS.repeatedPartner * count;
+    const getOpponentCost = (count: number) => {
+      const excess = Math.max(0, count + 1 - opponentBound);
+      return WEIGHTS.repeatedOpponent * count + WEIGHTS.opponentOverBound * excess * excess;
+    };
+    this.partners = new PairCosts(playerCount, getPartnerCost);
+    this.opponents = new PairCosts(playerCount, getOpponentCost);
+    for (const pair of previousPairs.partners) this.cost += this.partners.updatePair(...pair, 1);
+    for (const pair of previousPairs.opponents) this.cost += this.opponents.updatePair(...pair, 1);
     for (let round = 0; round < this.roundCount; round++) this.addRound(round);
+  }
+
+  /** No schedule of this shape costs less. */
+  computeLowerBound(): number {
+    const byeCount = this.playerCount - this.playingSlotCount;
+    const forcedConsecutiveByeCount =
+      Math.max(0, byeCount - this.playingSlotCount) * (this.roundCount - 1);
+    return (
+      this.partners.computeLowerBound() +
+      this.opponents.computeLowerBound() +
+      WEIGHTS.consecutiveBye * forcedConsecutiveByeCount
+    );
   }
 
   getPlayer(round: number, slot: number): number {
@@ -96,13 +108,10 @@ export class ScheduleState {
     this.slotByPlayer[round * this.playerCount + player] = slot;
   }
 
-  private getGameStartSlot(slot: number): number {
-    return slot - (slot % (this.playersPerSide * 2));
-  }
-
   private addRound(round: number): void {
     for (let slot = 0; slot < this.playingSlotCount; slot++) {
-      for (let otherSlot = this.getGameStartSlot(slot); otherSlot < slot; otherSlot++) {
+      const gameStartSlot = slot - (slot % (this.playersPerSide * 2));
+      for (let otherSlot = gameStartSlot; otherSlot < slot; otherSlot++) {
         this.updatePairCost(round, slot, otherSlot, 1);
       }
     }
@@ -119,17 +128,18 @@ export class ScheduleState {
       if (this.hasBye(round + 1, player)) this.cost += change * WEIGHTS.consecutiveBye;
       return;
     }
-    const startSlot = this.getGameStartSlot(slot);
-    for (let otherSlot = startSlot; otherSlot < startSlot + this.playersPerSide * 2; otherSlot++) {
+    const slotsPerGame = this.playersPerSide * 2;
+    const gameStartSlot = slot - (slot % slotsPerGame);
+    for (let otherSlot = gameStartSlot; otherSlot < gameStartSlot + slotsPerGame; otherSlot++) {
       if (otherSlot !== slot && otherSlot !== ignoredSlot) {
         this.updatePairCost(round, slot, otherSlot, change);
       }
     }
   }
 
+  /** Both slots belong to one game. In doubles, partners' slots differ only in the lowest bit. */
   private updatePairCost(round: number, slot: number, otherSlot: number, change: 1 | -1): void {
-    const isSameSide =
-      Math.floor(slot / this.playersPerSide) === Math.floor(otherSlot / this.playersPerSide);
+    const isSameSide = this.playersPerSide === 2 && (slot ^ otherSlot) === 1;
     this.cost += (isSameSide ? this.partners : this.opponents).updatePair(
       this.getPlayer(round, slot),
       this.getPlayer(round, otherSlot),

@@ -1,0 +1,31 @@
+type DateInput = Date | string | number;
+
+/** Returns a formatter for the device's locale and time zone. */
+function createFormatter(options: Intl.DateTimeFormatOptions) {
+  const format = new Intl.DateTimeFormat(undefined, options);
+  return (date: DateInput) => format.format(new Date(date));
+}
+
+/** "7:00 PM" */
+export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
+/** "Tue" */
+export const formatWeekday = createFormatter({ weekday: 'short' });
+/** "19 Jan" */
+export const formatShortDate = createFormatter({ day: 'numeric', month: 'short' });
+/** "Tuesday 19 January" */
+export const formatLongDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+/** "19 Jan 2027" */
+export const formatDateWithYear = createFormatter({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+
+/** "7:00 – 10:00 PM". Hermes has no `Intl.DateTimeFormat.prototype.formatRange`. */
+export function formatTimeRange(start: DateInput, end: DateInput): string {
+  const startText = formatTime(start);
+  const endText = formatTime(end);
+  const dayPeriod = /\D+$/.exec(endText)?.[0];
+  const isSharedPeriod = dayPeriod !== undefined && startText.endsWith(dayPeriod);
+  return `${isSharedPeriod ? startText.slice(0, -dayPeriod.length) : startText} – ${endText}`;
+}

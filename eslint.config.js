@@ -78,6 +78,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  // Playwright's `use` callback is not React's hook.
-  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright fixtures take a destructured object and a `use` callback that is not React's.
+  {
+    files: ['e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
 ]);

@@ -23,3 +23,8 @@ jest.mock('expo-notifications', () => {
     requestPermissionsAsync: jest.fn(async () => permission),
   };
 });
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));

@@ -10,6 +10,8 @@ function createFormatter(options: Intl.DateTimeFormatOptions) {
 export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 /** "Tue" */
 export const formatWeekday = createFormatter({ weekday: 'short' });
+/** "Jan" */
+export const formatShortMonth = createFormatter({ month: 'short' });
 /** "19 Jan" */
 export const formatShortDate = createFormatter({ day: 'numeric', month: 'short' });
 /** "Tuesday 19 January" */

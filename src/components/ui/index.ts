@@ -11,6 +11,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
+export { FormSwitchRow } from './FormSwitchRow';
 export { FormTextField } from './FormTextField';
 export { GradeBadge } from './GradeBadge';
 export { Icon, iconFont, type IconName } from './Icon';

@@ -10,7 +10,8 @@ import {
   generateIndividualSchedule,
   type IndividualScheduleInput,
 } from '../../src/modules/league/generateIndividualSchedule.js';
-import { GameHistory, getPlayerIds } from '../../src/modules/rotation/gameHistory.js';
+import { GameHistory } from '../../src/modules/rotation/gameHistory.js';
+import { getPlayerIds } from '../../src/modules/rotation/lineUp.js';
 
 function createInput(playerCount: number, courtCount: number, roundCount: number) {
   return { playerIds: createPlayerIds(playerCount), playersPerSide: 2, courtCount, roundCount };

@@ -1,4 +1,4 @@
-import { getPlayerIds } from '../../src/modules/rotation/gameHistory.js';
+import { getPlayerIds } from '../../src/modules/rotation/lineUp.js';
 import type {
   LineUp,
   SelectionInput,

@@ -7,7 +7,7 @@ import {
 } from '../../bench/rotation/measureFairness.js';
 import { selectMinimizeRepeats } from '../../bench/rotation/selectors.js';
 import { simulateSession } from '../../bench/rotation/simulateSession.js';
-import { getPlayerIds } from '../../src/modules/rotation/gameHistory.js';
+import { getPlayerIds } from '../../src/modules/rotation/lineUp.js';
 import {
   compareQueuePriority,
   getQueueGameCount,

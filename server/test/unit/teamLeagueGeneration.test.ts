@@ -6,7 +6,7 @@ import {
   generateTeamFixtures,
   type TeamFixture,
 } from '../../src/modules/league/generateTeamFixtures.js';
-import { getPlayerIds } from '../../src/modules/rotation/gameHistory.js';
+import { getPlayerIds } from '../../src/modules/rotation/lineUp.js';
 
 function createTeams(teamSizes: number[]): string[][] {
   return teamSizes.map((size, teamIndex) =>

@@ -1,4 +1,5 @@
-import { getOpponentPairs, getPartnerPairs, getPlayerIds } from '../rotation/gameHistory.js';
+import { getOpponentPairs, getPartnerPairs } from '../rotation/gameHistory.js';
+import { getPlayerIds } from '../rotation/lineUp.js';
 import type { LineUp } from '../rotation/rotation.types.js';
 import { annealSchedule } from './schedule/annealSchedule.js';
 import { createCyclicRounds, createFewestGamesRounds } from './schedule/initialRounds.js';

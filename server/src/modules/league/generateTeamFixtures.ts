@@ -18,8 +18,7 @@ export interface TeamFixturesInput {
   /** The user ids of each team. Keep an emptied team in the array, so that the indexes hold. */
   teams: string[][];
   playersPerSide: number;
-  /** Does not change the result: each round already holds every fixture that can run at once. */
-  courtCount?: number;
+
   previousGames?: (LineUp & TeamPair)[];
   /**
    * Defaults to enough games for everyone in the largest team. When regenerating, pass the

@@ -1,3 +1,4 @@
+import { getPlayerIds } from './lineUp.js';
 import type { LineUp } from './rotation.types.js';
 
 /** Counts unordered pairs of user ids. */
@@ -17,10 +18,6 @@ class PairCounter {
     const counts = this.countsByUserId.get(userId) ?? new Map<string, number>();
     this.countsByUserId.set(userId, counts.set(otherId, (counts.get(otherId) ?? 0) + 1));
   }
-}
-
-export function getPlayerIds({ sideA, sideB }: LineUp): string[] {
-  return [...sideA, ...sideB];
 }
 
 /** Two pairs in doubles, none in singles. */

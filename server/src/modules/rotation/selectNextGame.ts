@@ -1,5 +1,5 @@
 import { getCandidates, isCourtEmpty, listLineUpOptions, type LineUpOption } from './candidates.js';
-import { getPlayerIds } from './gameHistory.js';
+import { getPlayerIds } from './lineUp.js';
 import { keepLowest, type Criterion } from './keepLowest.js';
 import { findUnmetConstraints } from './pairingConstraints.js';
 import { compareQueuePriority } from './queueOrder.js';

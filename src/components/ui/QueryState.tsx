@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,8 +7,21 @@ import { isRefusal } from '@/services/api/errors';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
 
+export interface ScreenQuery<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** A refusal, such as lost membership, outranks cached data; a connection failure does not. */
+export function hasUsableData<Data>(
+  query: ScreenQuery<Data>,
+): query is ScreenQuery<Data> & { data: Data } {
+  return query.data !== undefined && !isRefusal(query.error);
+}
+
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  query: ScreenQuery<Data>;
   skeleton?: ReactNode;
   /** Pads the skeleton, inside a `Screen` with `isScrollable={false}`. */
   isPadded?: boolean;
@@ -23,10 +35,8 @@ export function QueryState<Data>({
   isPadded,
   children,
 }: QueryStateProps<Data>) {
-  const { data, error, refetch } = query;
-  // A refusal, such as lost membership, outranks cached data; a connection failure does not.
-  if (data !== undefined && !isRefusal(error)) return children(data);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (hasUsableData(query)) return children(query.data);
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return isPadded ? <View style={styles.padded}>{skeleton}</View> : skeleton;
 }
 

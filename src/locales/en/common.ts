@@ -7,6 +7,7 @@ export const common = {
   save: 'Save',
   retry: 'Retry',
   share: 'Share',
+  copiedToShare: 'Copied. Paste it into a message.',
   moreOptions: 'More options',
   loading: 'Loading',
   increase: 'Increase {{label}}',

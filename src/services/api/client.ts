@@ -22,14 +22,16 @@ export function configureApi(nextConfig: ApiConfig) {
   config = nextConfig;
 }
 
-type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
+export type Api = Client<paths>;
+
+export type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
 
 /**
  * Sends one request and resolves with its body: `callApi((api) => api.GET('/me'))`.
  * Every failure rejects with an `ApiError`.
  */
 export async function callApi<Data>(
-  sendRequest: (api: Client<paths>) => Promise<ApiResult<Data>>,
+  sendRequest: (api: Api) => Promise<ApiResult<Data>>,
 ): Promise<Data> {
   if (!config) throw new Error('configureApi must run before callApi');
   if (!onlineManager.isOnline()) throw new ApiError({ kind: 'network' });

@@ -1,0 +1,5 @@
+import { GroupEditor } from '@/components/group/GroupEditor';
+
+export default function CreateGroupScreen() {
+  return <GroupEditor />;
+}

@@ -4,6 +4,9 @@
  */
 export const queryKeys = {
   me: ['me'],
+  analysis: ['analysis'],
+  feedback: ['feedback'],
+  announcements: ['announcements'],
   groups: ['groups'],
   group: (groupId: string) => ['groups', groupId],
   sessions: ['sessions'],

@@ -1,3 +1,5 @@
+import { isToday } from 'date-fns/isToday';
+
 type DateInput = Date | string | number;
 
 /** Returns a formatter for the device's locale and time zone. */
@@ -30,4 +32,9 @@ export function formatTimeRange(start: DateInput, end: DateInput): string {
   const dayPeriod = /\D+$/.exec(endText)?.[0];
   const isSharedPeriod = dayPeriod !== undefined && startText.endsWith(dayPeriod);
   return `${isSharedPeriod ? startText.slice(0, -dayPeriod.length) : startText} – ${endText}`;
+}
+
+/** When a message arrived: "7:00 PM" today, and "19 Jan" on any other day. */
+export function formatTimeOrDate(date: DateInput): string {
+  return isToday(date) ? formatTime(date) : formatShortDate(date);
 }

@@ -10,6 +10,7 @@ export const common = {
   copiedToShare: 'Copied. Paste it into a message.',
   moreOptions: 'More options',
   loading: 'Loading',
+  loadMore: 'Show more',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
   grade: 'Grade {{grade}}',

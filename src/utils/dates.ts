@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 
 type DateInput = Date | string | number;
@@ -34,7 +35,12 @@ export function formatTimeRange(start: DateInput, end: DateInput): string {
   return `${isSharedPeriod ? startText.slice(0, -dayPeriod.length) : startText} – ${endText}`;
 }
 
+/** "19 Jan" in the current year, and "19 Jan 2026" in any other. */
+export function formatPastDate(date: DateInput): string {
+  return isThisYear(date) ? formatShortDate(date) : formatDateWithYear(date);
+}
+
 /** When a message arrived: "7:00 PM" today, and "19 Jan" on any other day. */
 export function formatTimeOrDate(date: DateInput): string {
-  return isToday(date) ? formatTime(date) : formatShortDate(date);
+  return isToday(date) ? formatTime(date) : formatPastDate(date);
 }

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AnnouncementRow } from '@/components/inbox/AnnouncementRow';
 import {
   Button,
-  CardSlice,
   EmptyState,
-  PageFooter,
-  QueryState,
+  PagedList,
   Screen,
   ScreenHeader,
-  ScreenList,
 } from '@/components/ui';
 import { useAnnouncements, useMarkRead } from '@/hooks/useAnnouncements';
 
@@ -31,34 +28,15 @@ export default function InboxScreen() {
         />
       }
     >
-      <QueryState isPadded query={query}>
-        {(items) => (
-          <ScreenList
-            data={items}
-            onRefresh={query.refetch}
-            onEndReached={query.loadNextPage}
-            renderItem={({ item, index }) => (
-              <CardSlice index={index} rowCount={items.length}>
-                <AnnouncementRow announcement={item} isNew={isNew(item)} />
-              </CardSlice>
-            )}
-            ListFooterComponent={<PageFooter query={query} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon="bell-outline"
-                title={t('inbox.empty.title')}
-                message={t('inbox.empty.message')}
-              >
-                <Button
-                  variant="secondary"
-                  label={t('inbox.empty.action')}
-                  onPress={() => router.dismissTo('/')}
-                />
-              </EmptyState>
-            }
-          />
-        )}
-      </QueryState>
+      <PagedList
+        query={query}
+        renderRow={(item) => <AnnouncementRow announcement={item} isNew={isNew(item)} />}
+        emptyState={
+          <EmptyState icon="bell-outline" title={t('inbox.empty.title')} message={t('inbox.empty.message')}>
+            <Button variant="secondary" label={t('inbox.empty.action')} onPress={() => router.dismissTo('/')} />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Overlay, OverlayHost } from './Overlay';
+export { PagedList } from './PagedList';
 export { PageFooter } from './PageFooter';
 export { Pressable } from './Pressable';
 export { ProgressBar } from './ProgressBar';

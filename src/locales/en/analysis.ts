@@ -1,1 +1,51 @@
-export const analysis = {} as const;
+export const analysis = {
+  eyebrow: 'Your form',
+  gameCount_one: '{{count}} game',
+  gameCount_other: '{{count}} games',
+  limitedCount: 'Last {{count}} of {{total}} games',
+  winRate: 'Win rate',
+  record: 'Record',
+  meanMargin: 'Avg. margin',
+  noValue: '–',
+  tileLabel: '{{label}}: {{value}}',
+  winRateChart: {
+    title: 'Win rate over time',
+  },
+  ratingChart: { title: 'Rating over time' },
+  trendSummary_one: '{{title}}: {{last}} on {{lastDate}}.',
+  trendSummary_other:
+    '{{title}}: from {{first}} on {{firstDate}} to {{last}} on {{lastDate}}. Lowest {{lowest}}, highest {{highest}}.',
+  sessionChart: {
+    title: 'Games per session',
+    played: 'Played',
+    mean: '{{mean}} on average',
+    summary: '{{date}}: {{games}}, {{wins}} won.',
+  },
+  outcomes: { won: 'Won', lost: 'Lost', level: 'Level' },
+  outcomeLetters: { won: 'W', lost: 'L', level: '=' },
+  records: {
+    label: 'Records',
+    partners: 'Partners',
+    opponents: 'Opponents',
+    noPartners: 'Play doubles to see who you win with.',
+    rowLabel: '{{name}}: won {{wins}}, lost {{losses}}',
+    showAll: 'Show all {{count}}',
+    showFewer: 'Show fewer',
+  },
+  games: {
+    recent: 'Recent games',
+    title: 'Your games',
+    seeAll: 'See all',
+    against: 'v {{names}}',
+    with: 'with {{names}}',
+    singles: 'Singles',
+    nameSeparator: ' & ',
+    rowLabel: '{{outcome}} {{score}} against {{opponents}}. {{details}}. Rating {{change}}',
+  },
+  upgrade: { title: 'See all {{count}} games', message: 'Your full history', action: 'Upgrade' },
+  empty: {
+    title: 'No games yet',
+    message: 'Finish a game to see your win rate, your rating and who you win with.',
+    action: 'Find a session',
+  },
+} as const;

@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 
 import { registerApp } from '@/registerApp';
-import { unavailableBilling } from '@/services/billing';
+import { createFakeBilling } from '@test/fakeBilling';
 
 import { apiUrl } from './apiUrl';
 import { DemoAccounts } from './DemoAccounts';
 
-registerApp({ apiUrl, billing: unavailableBilling, SignInAccessory: DemoAccounts });
+registerApp({ apiUrl, billing: createFakeBilling(), SignInAccessory: DemoAccounts });

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 
+import { useFeedbackSender } from '@/hooks/useFeedback';
+import { useEntitlementCheck } from '@/hooks/usePremium';
 import { useStackOptions } from '@/hooks/useStackOptions';
 
 /** Keeps the tabs under a screen that a link opened directly. */
@@ -7,5 +9,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 /** Every route below this layout requires a signed-in user with a complete profile. */
 export default function SignedInLayout() {
+  useEntitlementCheck();
+  useFeedbackSender();
   return <Stack screenOptions={useStackOptions()} />;
 }

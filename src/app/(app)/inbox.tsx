@@ -2,13 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AnnouncementRow } from '@/components/inbox/AnnouncementRow';
-import {
-  Button,
-  EmptyState,
-  PagedList,
-  Screen,
-  ScreenHeader,
-} from '@/components/ui';
+import { Button, EmptyState, PagedList, Screen, ScreenHeader } from '@/components/ui';
 import { useAnnouncements, useMarkRead } from '@/hooks/useAnnouncements';
 
 export default function InboxScreen() {
@@ -32,8 +26,16 @@ export default function InboxScreen() {
         query={query}
         renderRow={(item) => <AnnouncementRow announcement={item} isNew={isNew(item)} />}
         emptyState={
-          <EmptyState icon="bell-outline" title={t('inbox.empty.title')} message={t('inbox.empty.message')}>
-            <Button variant="secondary" label={t('inbox.empty.action')} onPress={() => router.dismissTo('/')} />
+          <EmptyState
+            icon="bell-outline"
+            title={t('inbox.empty.title')}
+            message={t('inbox.empty.message')}
+          >
+            <Button
+              variant="secondary"
+              label={t('inbox.empty.action')}
+              onPress={() => router.dismissTo('/')}
+            />
           </EmptyState>
         }
       />

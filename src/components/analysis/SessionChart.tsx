@@ -100,7 +100,11 @@ function Bars({ sessions, width }: { sessions: SessionRecord[]; width: number })
         <G key={sessionId} transform={`translate(${xScale(sessionId)} 0)`}>
           {renderBar(gameCount, colors.borderStrong)}
           {renderBar(wins, colors.chartBar)}
-          <ChartLabel x={bandWidth / 2} y={PLOT_BOTTOM - heightScale(gameCount) - 5} anchor="middle">
+          <ChartLabel
+            x={bandWidth / 2}
+            y={PLOT_BOTTOM - heightScale(gameCount) - 5}
+            anchor="middle"
+          >
             {String(gameCount)}
           </ChartLabel>
           {renderDate(playedAt, index)}

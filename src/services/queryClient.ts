@@ -70,7 +70,8 @@ export async function persistQueries(accountId: string): Promise<() => void> {
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isRefusal(state.error),
+      shouldDehydrateQuery: ({ state }) =>
+        Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS && !isRefusal(state.error),
       shouldDehydrateMutation: () => false,
     },
   });

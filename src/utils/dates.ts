@@ -15,6 +15,8 @@ export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' }
 export const formatWeekday = createFormatter({ weekday: 'short' });
 /** "Jan" */
 export const formatShortMonth = createFormatter({ month: 'short' });
+/** "Jan 2027" */
+export const formatMonthWithYear = createFormatter({ month: 'short', year: 'numeric' });
 /** "19 Jan" */
 export const formatShortDate = createFormatter({ day: 'numeric', month: 'short' });
 /** "Tuesday 19 January" */

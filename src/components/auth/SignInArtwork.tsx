@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { Logo, Text } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { lightTheme, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 /** A doubles court to scale, 134 by 61: boundary, tramlines, service lines and centre lines. */
 const COURT_LINES =
@@ -18,7 +18,8 @@ const TAGS = [
 ] as const;
 
 function CourtDrawing() {
-  const { colors, grades, tags } = useTheme();
+  // The drawing sits on teal in both themes.
+  const { colors, grades, tags } = lightTheme;
   return (
     <Svg
       aria-hidden
@@ -58,7 +59,6 @@ function CourtDrawing() {
 export function SignInArtwork() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
@@ -80,14 +80,14 @@ export function SignInArtwork() {
           {t('common.appName')}
         </Text>
       </View>
-      <Text color="onCourtSecondary" align="center">
+      <Text color="onCourtSecondary" align="center" style={styles.tagline}>
         {t('auth.tagline')}
       </Text>
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     alignItems: 'center',
@@ -96,5 +96,6 @@ const useStyles = createStyles(() => ({
     paddingBottom: 48,
   },
   drawing: { flexGrow: 1, width: '100%', maxWidth: sizes.contentMaxWidth, maxHeight: 300 },
+  tagline: { paddingHorizontal: spacing.xl },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-}));
+});

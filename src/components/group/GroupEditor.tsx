@@ -21,6 +21,8 @@ import { i18n } from '@/locales';
 import type { GroupDetail } from '@/services/api/types';
 import { createTextSchema } from '@/utils/validation';
 
+import { CourtPreview } from './CourtPreview';
+
 const MAX_NAME_LENGTH = 40;
 const MAX_COURT_COUNT = 20;
 const DEFAULT_COURT_COUNT = 3;
@@ -88,6 +90,7 @@ export function GroupEditor({ group }: { group?: GroupDetail }) {
           value={courtCount.value}
           onChange={courtCount.onChange}
         />
+        <CourtPreview courtCount={courtCount.value} />
       </Card>
     </Screen>
   );

@@ -49,7 +49,7 @@ export function LiveSessionCard({ group, session }: LiveSessionCardProps) {
   return (
     <View style={styles.card}>
       <View style={styles.watermark}>
-        <Logo size={150} color="courtOverlayLight" />
+        <Logo size={124} color="courtOverlayLight" />
       </View>
       <Pressable onPress={() => router.push(`/session/${session.id}`)} style={styles.summary}>
         <Badge hasDot tone="onCourt" label={t('groups.live.badge')} />
@@ -91,7 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.banner,
     backgroundColor: colors.hero,
   },
-  watermark: { position: 'absolute', top: -14, right: -18 },
+  watermark: { position: 'absolute', top: -4, right: -6 },
   summary: { alignItems: 'flex-start', gap: 2 },
   titleRow: { maxWidth: '100%', marginTop: spacing.sm },
   title: { flexShrink: 1 },

@@ -18,10 +18,9 @@ import { useClubAction } from '@/hooks/useClubMutation';
 import { useUserId } from '@/hooks/useMe';
 import { useMemberMenu } from '@/hooks/useMemberMenu';
 import type { Player } from '@/services/api/types';
-import { formatDateWithYear } from '@/utils/dates';
+import { formatMonthWithYear } from '@/utils/dates';
 import { filterPlayersByName, getPlayerName } from '@/utils/players';
 import { canManageRole, isLeaderRole } from '@/utils/roles';
-import { joinDetails } from '@/utils/text';
 
 import type { GroupListProps } from './GroupListProps';
 
@@ -54,18 +53,17 @@ export function MemberList({ group, header, onRefresh }: GroupListProps) {
       }
       renderItem={({ item: member, index }) => {
         const isManageable = canManageRole(group.role, member.role);
-        const roleName = t(`groups.roles.${member.role}`);
-        const joinedText = t('groups.members.joined', {
-          date: formatDateWithYear(member.joinedAt),
-        });
-        const isLeader = isLeaderRole(member.role);
         return (
           <CardSlice index={index} rowCount={members.length}>
             <ListRow
               leading={<GradeBadge grade={member.grade} size={28} />}
               title={getPlayerName(member, userId)}
-              badge={isLeader && <Badge tone="primary" label={roleName} />}
-              subtitle={joinDetails(!isLeader && roleName, joinedText)}
+              badge={
+                isLeaderRole(member.role) && (
+                  <Badge tone="primary" label={t(`groups.roles.${member.role}`)} />
+                )
+              }
+              subtitle={t('groups.members.since', { month: formatMonthWithYear(member.joinedAt) })}
               trailing={isManageable && <Icon name="dots-horizontal" color="textSecondary" />}
               onPress={isManageable ? () => showMemberMenu(member) : undefined}
             />

@@ -10,13 +10,16 @@ import {
   EmptyState,
   goBack,
   GradeBadge,
+  IconButton,
   ListCard,
   ListRow,
+  Row,
   Screen,
   ScreenHeader,
   ScreenList,
   SearchField,
 } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useAttendance } from '@/hooks/useAttendance';
 import { useUserId } from '@/hooks/useMe';
 import type { GroupDetail, Player, SessionDetail } from '@/services/api/types';
@@ -112,7 +115,6 @@ function RosterRow({ sessionId, player, isAttending }: RosterRowProps) {
   const { t } = useTranslation();
   const { addAttendee, removeAttendee, isPending } = useAttendance(sessionId);
   const name = getPlayerName(player, useUserId());
-  const action = isAttending ? 'remove' : 'add';
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
@@ -129,18 +131,35 @@ function RosterRow({ sessionId, player, isAttending }: RosterRowProps) {
       title={name}
       badge={player.kind === 'guest' && <Badge label={t('common.guest')} />}
       trailing={
-        <Button
-          size="small"
-          variant={isAttending ? 'dangerOutline' : 'tinted'}
-          label={t(`sessions.players.${action}`)}
-          accessibilityLabel={t(`sessions.players.${action}Name`, { name })}
-          isPending={isPending}
-          onPress={isAttending ? confirmRemoval : () => addAttendee(player.id)}
-          style={styles.button}
-        />
+        isAttending ? (
+          <Row style={styles.attending}>
+            <Badge tone="success" icon="check" label={t('sessions.status.going')} />
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              label={t('sessions.players.removeName', { name })}
+              isDisabled={isPending}
+              onPress={confirmRemoval}
+            />
+          </Row>
+        ) : (
+          <Button
+            size="small"
+            variant="tinted"
+            icon="plus"
+            label={t('sessions.players.add')}
+            accessibilityLabel={t('sessions.players.addName', { name })}
+            isPending={isPending}
+            onPress={() => addAttendee(player.id)}
+          />
+        )
       }
+      style={styles.row}
     />
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 86, marginVertical: 6 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 56 },
+  attending: { gap: 0, marginRight: -spacing.md },
+});

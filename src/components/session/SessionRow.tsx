@@ -16,7 +16,8 @@ import { describeSignUps, describeSpots } from './describeSession';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
 function describeTurnout(session: SessionSummary) {
-  if (session.status === 'draft' || session.isCancelled) return session.venue;
+  if (session.status === 'draft' || session.isCancelled)
+    return session.format === 'single' && session.venue;
   if (session.status !== 'published')
     return i18n.t('sessions.playerCount', { count: session.attendeeCount });
   return session.isAttending ? describeSignUps(session) : describeSpots(session);

@@ -6,6 +6,7 @@ import { spacing } from '@/constants/theme';
 import type { SessionDetail } from '@/services/api/types';
 import { formatTimeRange } from '@/utils/dates';
 import { isLeaderRole } from '@/utils/roles';
+import { joinDetails } from '@/utils/text';
 
 import { DateBlock } from './DateBlock';
 import { describeSignUps, describeSpots, listSessionFacts } from './describeSession';
@@ -33,7 +34,7 @@ export function SessionSummaryCard({ session }: { session: SessionDetail }) {
           <View style={styles.fill}>
             <Text variant="heading">{formatTimeRange(session.startsAt, session.endsAt)}</Text>
             <Text variant="caption" color="textSecondary">
-              {session.venue}
+              {joinDetails(session.venue, session.isRepeatedWeekly && t('sessions.weekly'))}
             </Text>
           </View>
           <SessionStatusBadge session={session} />
@@ -42,7 +43,6 @@ export function SessionSummaryCard({ session }: { session: SessionDetail }) {
           {listSessionFacts(session).map((fact) => (
             <Chip key={fact} label={fact} />
           ))}
-          {session.isRepeatedWeekly && <Chip icon="repeat" label={t('sessions.weekly')} />}
         </Row>
         {status !== 'closed' && (
           <View style={styles.capacity}>

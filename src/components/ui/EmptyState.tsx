@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     marginBottom: 10,
     borderRadius: radii.pill,
   },
-  message: { maxWidth: 300 },
+  message: { maxWidth: 272 },
   actions: { width: '100%', maxWidth: 260, gap: spacing.sm, marginTop: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
@@ -23,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // Equal widths would break a long word when the text is enlarged.
+  const widthStyle = useWindowDimensions().fontScale > 1 ? styles.fittedWidth : styles.equalWidth;
   return (
     <View
       role="radiogroup"
@@ -38,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
@@ -55,7 +57,9 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStyles(({ colors, shadows }) => ({
   track: { flexDirection: 'row', borderRadius: 13, backgroundColor: colors.track },
   disabled: { opacity: 0.6 },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  equalWidth: { flex: 1 },
+  fittedWidth: { flexGrow: 1, flexShrink: 1 },
+  target: { minHeight: sizes.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: 10 },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
 }));

@@ -1,7 +1,7 @@
 export const auth = {
   tagline: 'The club’s court board, live on every phone.',
   signIn: 'Sign in',
-  signInHint: 'New here? The same code creates your account.',
+  signInHint: 'We’ll email you a code. No password.',
   invited: 'Sign in to join the group that invited you.',
   email: 'Email',
   emailPlaceholder: 'you@example.com',

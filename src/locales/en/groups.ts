@@ -33,7 +33,7 @@ export const groups = {
     editTitle: 'Edit group',
     introduction: 'You’ll get an invite code to share with your players.',
     name: 'Group name',
-    namePlaceholder: 'Tuesday Shuttlers',
+    namePlaceholder: 'e.g. Tuesday Shuttlers',
     nameInvalid: 'Use 2 to {{max}} characters.',
     courtCount: 'Courts',
     courtCountHint: 'How many your hall has',
@@ -83,7 +83,7 @@ export const groups = {
   members: {
     search: 'Search by name',
     noMatch: 'Nobody has that name. Check the spelling.',
-    joined: 'Joined {{date}}',
+    since: 'Member since {{month}}',
     removedSection: 'Removed',
     promote: 'Make co-leader',
     promoteHint: 'Plans sessions, runs the board and invites players',

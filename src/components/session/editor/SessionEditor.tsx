@@ -28,8 +28,11 @@ export function SessionEditor({ group, session, initialValues, onSaved }: Sessio
   const { control, handleSubmit, formState } = useForm<SessionFormValues>({
     resolver: zodResolver(sessionFormSchema),
     defaultValues: initialValues,
+    // Untouched fields follow the server, so that saving undoes no other leader's change.
+    values: session && initialValues,
+    resetOptions: { keepDirtyValues: true },
   });
-  const markSaved = useDiscardGuard(formState.isDirty);
+  const markSaved = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
   const isDraft = !session || session.status === 'draft';
   const saveSession = useSaveSession(group.id, session?.id, (sessionId, isPublished) => {
     const savedMessage = t(isDraft ? 'sessions.editor.draftSaved' : 'sessions.editor.saved');

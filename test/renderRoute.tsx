@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { act, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
+import { Socket } from 'socket.io-client';
 
 import { AppProviders } from '@/components/shared/AppProviders';
 import { ServicesContext } from '@/hooks/useServices';
@@ -10,6 +11,9 @@ import { restoreAuth, signIn } from '@/store/auth';
 
 import { buildUser } from './buildUser';
 import { stubApi, type ApiStubs } from './stubApi';
+
+/** Has no server, so the app's socket never connects. */
+const STUBBED_API_URL = 'http://api.test';
 
 interface AppOptions {
   /** The signed-in user, or null to start signed out. */
@@ -25,8 +29,11 @@ export async function setUpApp({
   user = buildUser(),
   api,
   billing = unavailableBilling,
-  apiUrl = 'http://api.test',
+  apiUrl = STUBBED_API_URL,
 }: AppOptions = {}) {
+  const connectSpy = jest.spyOn(Socket.prototype, 'connect');
+  if (apiUrl === STUBBED_API_URL) connectSpy.mockReturnThis();
+  else connectSpy.mockRestore();
   const stubbedApi = stubApi({ ...(user && { 'GET /me': user }), ...api });
   await restoreAuth(apiUrl);
   if (user) await signIn({ token: 'test-token', user });

@@ -1,1 +1,52 @@
-export const score = {} as const;
+export const score = {
+  rules: 'To {{target}}, win by 2',
+  rulesWithCap: 'To {{target}}, win by 2, cap {{cap}}',
+  addPoint: 'Add a point for {{names}}',
+  removePoint: 'Take a point from {{names}}',
+  points: '{{names}}: {{points}}',
+  gamePoint: 'Game point',
+  serve: { right: 'Serve from the right', left: 'Serve from the left' },
+  type: 'Type the score',
+  finish: 'Finish game',
+  readOnly: 'Only this game’s players and the leaders can score it.',
+  finishEarly: {
+    title: 'Finish at {{score}}?',
+    message: 'Nobody has won yet. The side that is ahead gets the win.',
+    levelMessage: 'The score is level: it counts as a game played, with no win or loss.',
+    confirm: 'Finish now',
+    cancel: 'Keep playing',
+  },
+  form: {
+    title: 'Final score',
+    submit: 'Save result',
+    required: 'Enter the points',
+    unreachable: 'A game to {{target}} can’t reach {{score}}. Check both numbers.',
+    unfinished: 'Nobody wins a game to {{target}} with this score. It counts as finished early.',
+  },
+  result: {
+    winner: 'Winner',
+    level: 'Level',
+    rating: '{{change}} rating',
+    pending: 'Saved on this phone. It reaches the board when you’re back online.',
+    undo: 'Undo',
+    reopen: 'Reopen game',
+    backToBoard: 'Back to board',
+  },
+  gone: {
+    title: 'This game is no longer on court',
+    message: 'A leader cancelled it or changed its players.',
+  },
+  conflict: {
+    title: 'Which score is right?',
+    message: 'The board shows {{boardScore}}, this phone has {{phoneScore}}.',
+    keepBoard: 'Keep the board’s {{score}}',
+    keepPhone: 'Use this phone’s {{score}}',
+  },
+  discarded: {
+    title: 'Your {{score}} wasn’t saved',
+    finished: 'The game had already ended {{score}}. A leader can correct it under Results.',
+    cancelled: 'The game was taken off court meanwhile. A leader can record it under Results.',
+    acknowledge: 'OK',
+  },
+  storageFailed: 'This phone’s storage is full. Keep the app open until your points are sent.',
+} as const;

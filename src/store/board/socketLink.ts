@@ -1,0 +1,82 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { createRequestSender, createSocket } from '@/services/socket';
+
+/** A connection that returns within this time is a blip, and is not shown as offline. */
+const OFFLINE_GRACE_MS = 2000;
+const HANDSHAKE_RETRY_MS = 3000;
+
+interface SocketLinkOptions {
+  apiUrl: string;
+  token: string;
+  onConnectedChange: (isConnected: boolean) => void;
+  onOfflineChange: (isOffline: boolean) => void;
+  onUnauthenticated: () => void;
+}
+
+/** A socket that stays connected, and reports when its link is dead. */
+export function createSocketLink({
+  apiUrl,
+  token,
+  onConnectedChange,
+  onOfflineChange,
+  onUnauthenticated,
+}: SocketLinkOptions) {
+  const socket = createSocket(apiUrl, token);
+  let graceTimer: ReturnType<typeof setTimeout> | undefined;
+  let handshakeTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopWatchingNetwork: (() => void) | undefined;
+
+  function startGracePeriod() {
+    clearTimeout(graceTimer);
+    graceTimer = setTimeout(() => onOfflineChange(true), OFFLINE_GRACE_MS);
+  }
+
+  function reconnect() {
+    socket.disconnect().connect();
+  }
+
+  socket.on('connect', () => {
+    clearTimeout(graceTimer);
+    onOfflineChange(false);
+    onConnectedChange(true);
+  });
+
+  socket.on('disconnect', (reason) => {
+    onConnectedChange(false);
+    if (reason === 'ping timeout') onOfflineChange(true);
+    else startGracePeriod();
+    // The server disconnects a user whose access has changed, and the client does not retry that.
+    if (reason === 'io server disconnect') socket.connect();
+  });
+
+  socket.on('connect_error', (error) => {
+    if (error.message === 'UNAUTHENTICATED') onUnauthenticated();
+    // Nor does it retry a handshake that the server refused, as when its database is down.
+    else if (!socket.active)
+      handshakeTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_MS);
+  });
+
+  return {
+    socket,
+    sendRequest: createRequestSender(socket, () => {
+      onOfflineChange(true);
+      reconnect();
+    }),
+
+    open() {
+      startGracePeriod();
+      if (onlineManager.isOnline()) socket.connect();
+      stopWatchingNetwork = onlineManager.subscribe((isOnline) =>
+        isOnline ? reconnect() : socket.disconnect(),
+      );
+    },
+
+    close() {
+      stopWatchingNetwork?.();
+      socket.removeAllListeners().disconnect();
+      clearTimeout(graceTimer);
+      clearTimeout(handshakeTimer);
+    },
+  };
+}

@@ -4,11 +4,8 @@
  */
 export const queryKeys = {
   me: ['me'],
-<<<<<<< HEAD
   analysis: ['analysis'],
   feedback: ['feedback'],
-=======
->>>>>>> 544f76f (Add the board's socket sync, score queue and drag primitives)
   announcements: ['announcements'],
   groups: ['groups'],
   group: (groupId: string) => ['groups', groupId],

@@ -65,11 +65,11 @@ export function DragArea({ children }: { children: ReactNode }) {
       translation,
       targets,
       async lift(drag) {
-        const { sourceRef, preview: content } = drag;
+        const { source, preview: content } = drag;
         activeDrag = drag;
         clearTimeout(returnTimer);
         const [bounds, area] = await Promise.all([
-          measureView(sourceRef.current),
+          measureView(source),
           measureView(areaRef.current),
         ]);
         if (bounds && area && activeDrag === drag)

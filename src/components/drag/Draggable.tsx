@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import type { StyleProp, View, ViewStyle } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playLiftHaptic } from '@/services/haptics';
@@ -10,7 +10,7 @@ import { useDragController, type Drag } from './dragContext';
 
 export const LONG_PRESS_MS = 220;
 
-interface DraggableProps extends Omit<Drag, 'sourceRef'> {
+interface DraggableProps extends Omit<Drag, 'source'> {
   isEnabled: boolean;
   onLift: () => void;
   style?: StyleProp<ViewStyle>;
@@ -28,11 +28,11 @@ export function Draggable({
   children,
 }: DraggableProps) {
   const { pointer, translation, lift, release } = useDragController();
-  const viewRef = useAnimatedRef<View>();
+  const [view, setView] = useState<View | null>(null);
 
   function startDrag() {
     playLiftHaptic();
-    lift({ id, sourceRef: viewRef, preview, onRelease });
+    lift({ id, source: view, preview, onRelease });
     onLift();
   }
 
@@ -57,9 +57,9 @@ export function Draggable({
 
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View ref={viewRef} collapsable={false} style={style}>
+      <View ref={setView} collapsable={false} style={style}>
         {children}
-      </Animated.View>
+      </View>
     </GestureDetector>
   );
 }

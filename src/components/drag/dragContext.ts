@@ -21,7 +21,7 @@ export interface DropTarget {
 
 export interface Drag {
   id: string;
-  sourceRef: RefObject<View | null>;
+  source: View | null;
   /** Follows the finger. */
   preview: ReactNode;
   /** `isDropped` is false when no target took the drop. */

@@ -78,6 +78,7 @@ test('sign-in and the first group', async ({ openDevice, inbox }) => {
   await captureScreen(page, 'sign-in');
   await tapButton(page, 'Send code');
   const codeField = page.getByRole('textbox', { name: 'Code' });
+  await expect(codeField).toBeVisible();
   await codeField.fill([...inbox.getSignInCode(email)].map((digit) => 9 - Number(digit)).join(''));
   await captureScreen(page, 'code-invalid', 'Code invalid');
   await codeField.fill(inbox.getSignInCode(email));

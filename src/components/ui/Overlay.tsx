@@ -24,11 +24,17 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const layers = Object.entries(useLayers());
   return (
     <>
-      <View aria-hidden={layers.length > 0} style={styles.fill}>
+      {/* Without `collapsable`, toggling `aria-hidden` would re-parent the native views. */}
+      <View collapsable={false} aria-hidden={layers.length > 0} style={styles.fill}>
         {children}
       </View>
       {layers.map(([id, layer], index) => (
-        <View key={id} aria-hidden={index < layers.length - 1} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < layers.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
           {layer}
         </View>
       ))}

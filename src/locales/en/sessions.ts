@@ -125,7 +125,7 @@ export const sessions = {
     targetPoints: 'Points to win',
     standardCap: 'Win by 2, up to 30',
     cap: 'Cap at {{cap}}',
-    capHint: 'Otherwise play goes on until a side leads by 2',
+    capHint: 'Without it, a side must win by 2',
     mixPlayers: 'Mix players',
     mixPlayersHint: 'Auto-fill varies partners and opponents',
     autoFill: 'Automatic courts',

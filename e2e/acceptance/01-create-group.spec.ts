@@ -23,7 +23,7 @@ test('a new user creates a group and gets a 6-character invite code', async ({
   await page.getByRole('button', { name: 'Create group' }).tap();
 
   await expect(page.getByText('1 member · 4 courts')).toBeVisible();
-  await expect(page.getByText(/^[A-Z\d]{6}$/)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(page.getByRole('button', { name: 'Tuesday Shuttlers' })).toBeVisible();
+  await expect(page.getByText(/^[A-Z\d]{6}$/)).toBeVisible();
 });

@@ -105,6 +105,9 @@ test('sign-in and the first group', async ({ openDevice, inbox }) => {
   await captureScreen(page, 'session-editor-games');
   await tapButton(page, 'Back');
   await captureScreen(page, 'session-editor-discard', 'Discard changes?');
+  await tapButton(page, 'Discard');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'groups-first', 'No session planned yet');
 });
 
 test('groups and sessions', async ({ createUser, openDevice }) => {

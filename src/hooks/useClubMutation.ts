@@ -4,7 +4,7 @@ import { callApi, type Api, type ApiResult } from '@/services/api/client';
 import { isRefusal } from '@/services/api/errors';
 import { queryClient } from '@/services/queryClient';
 import { queryKeys } from '@/services/queryKeys';
-import { showErrorToast, showToast } from '@/store/overlays';
+import { confirmAction, showErrorToast, showToast, type ConfirmOptions } from '@/store/overlays';
 
 export function refetchClubQueries() {
   return Promise.all(
@@ -36,6 +36,8 @@ export function useClubMutation<Variables, Data>(
 }
 
 interface ClubAction {
+  /** Asked first; declining it sends nothing. */
+  confirmation?: ConfirmOptions;
   request: (api: Api) => Promise<ApiResult<unknown>>;
   successMessage?: string;
   onSuccess?: () => void;
@@ -50,8 +52,11 @@ export function useClubAction() {
       onSuccess?.();
     },
   );
-  return {
-    isPending,
-    runAction: (action: ClubAction) => mutateAsync(action).catch(showErrorToast),
-  };
+
+  async function runAction(action: ClubAction) {
+    if (action.confirmation && !(await confirmAction(action.confirmation))) return;
+    await mutateAsync(action).catch(showErrorToast);
+  }
+
+  return { isPending, runAction };
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupDetail } from '@/services/api/types';
-import { confirmAction, showActionSheet } from '@/store/overlays';
+import { showActionSheet } from '@/store/overlays';
 import { isLeaderRole } from '@/utils/roles';
 
 import { useClubAction } from './useClubMutation';
@@ -14,43 +14,40 @@ export function useGroupMenu({ id: groupId, name, role }: GroupDetail) {
   const params = { path: { groupId } };
   const returnToGroups = () => router.dismissTo('/');
 
-  async function regenerateInviteCode() {
-    const isConfirmed = await confirmAction({
-      title: t('groups.invite.regenerateTitle'),
-      message: t('groups.invite.regenerateMessage'),
-      confirmLabel: t('groups.invite.regenerateConfirm'),
-    });
-    if (!isConfirmed) return;
-    await runAction({
+  function regenerateInviteCode() {
+    return runAction({
+      confirmation: {
+        title: t('groups.invite.regenerateTitle'),
+        message: t('groups.invite.regenerateMessage'),
+        confirmLabel: t('groups.invite.regenerateConfirm'),
+      },
       request: (api) => api.POST('/groups/{groupId}/invite-code', { params }),
       successMessage: t('groups.invite.regenerated'),
     });
   }
 
-  async function leaveGroup() {
-    const isConfirmed = await confirmAction({
-      title: t('groups.detail.leaveTitle', { name }),
-      message: t('groups.detail.leaveMessage'),
-      confirmLabel: t('groups.detail.leave'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await runAction({
+  function leaveGroup() {
+    return runAction({
+      confirmation: {
+        title: t('groups.detail.leaveTitle', { name }),
+        message: t('groups.detail.leaveMessage'),
+        confirmLabel: t('groups.detail.leave'),
+        isDestructive: true,
+      },
       request: (api) => api.POST('/groups/{groupId}/leave', { params }),
       successMessage: t('groups.detail.left', { name }),
       onSuccess: returnToGroups,
     });
   }
 
-  async function deleteGroup() {
-    const isConfirmed = await confirmAction({
-      title: t('groups.detail.deleteTitle', { name }),
-      message: t('groups.detail.deleteMessage'),
-      confirmLabel: t('groups.detail.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await runAction({
+  function deleteGroup() {
+    return runAction({
+      confirmation: {
+        title: t('groups.detail.deleteTitle', { name }),
+        message: t('groups.detail.deleteMessage'),
+        confirmLabel: t('groups.detail.delete'),
+        isDestructive: true,
+      },
       request: (api) => api.DELETE('/groups/{groupId}', { params }),
       successMessage: t('groups.detail.deleted', { name }),
       onSuccess: returnToGroups,

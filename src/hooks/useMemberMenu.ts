@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { GroupDetail, Member } from '@/services/api/types';
-import { confirmAction, showActionSheet } from '@/store/overlays';
+import { showActionSheet } from '@/store/overlays';
 import { getPlayerName } from '@/utils/players';
 
 import { useClubAction } from './useClubMutation';
@@ -23,14 +23,13 @@ export function useMemberMenu({ id: groupId, role }: GroupDetail) {
       });
     }
 
-    async function transferOwnership() {
-      const isConfirmed = await confirmAction({
-        title: t('groups.members.transferTitle', { name }),
-        message: t('groups.members.transferMessage', { name }),
-        confirmLabel: t('groups.members.transfer'),
-      });
-      if (!isConfirmed) return;
-      await runAction({
+    function transferOwnership() {
+      return runAction({
+        confirmation: {
+          title: t('groups.members.transferTitle', { name }),
+          message: t('groups.members.transferMessage', { name }),
+          confirmLabel: t('groups.members.transfer'),
+        },
         request: (api) =>
           api.PUT('/groups/{groupId}/owner', {
             params: { path: { groupId } },
@@ -40,15 +39,14 @@ export function useMemberMenu({ id: groupId, role }: GroupDetail) {
       });
     }
 
-    async function removeMember() {
-      const isConfirmed = await confirmAction({
-        title: t('groups.members.removeTitle', { name }),
-        message: t('groups.members.removeMessage'),
-        confirmLabel: t('groups.members.remove'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await runAction({
+    function removeMember() {
+      return runAction({
+        confirmation: {
+          title: t('groups.members.removeTitle', { name }),
+          message: t('groups.members.removeMessage'),
+          confirmLabel: t('groups.members.remove'),
+          isDestructive: true,
+        },
         request: (api) => api.DELETE('/groups/{groupId}/members/{userId}', { params }),
         successMessage: t('groups.members.removed', { name }),
       });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionDetail } from '@/services/api/types';
-import { confirmAction, showDialog, type DialogChoice } from '@/store/overlays';
+import { showDialog, type DialogChoice } from '@/store/overlays';
 
 import { useClubAction } from './useClubMutation';
 
@@ -19,14 +19,13 @@ export function useSessionActions(session: SessionDetail) {
     });
   }
 
-  async function startSession() {
-    const isConfirmed = await confirmAction({
-      title: t('sessions.startTitle'),
-      message: t('sessions.startMessage'),
-      confirmLabel: t('sessions.startConfirm'),
-    });
-    if (!isConfirmed) return;
-    await runAction({
+  function startSession() {
+    return runAction({
+      confirmation: {
+        title: t('sessions.startTitle'),
+        message: t('sessions.startMessage'),
+        confirmLabel: t('sessions.startConfirm'),
+      },
       request: (api) => api.POST('/sessions/{sessionId}/start', { params }),
       onSuccess: () => router.push(`/session/${session.id}/board`),
     });
@@ -56,14 +55,13 @@ export function useSessionActions(session: SessionDetail) {
     });
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await confirmAction({
-      title: t('sessions.deleteDraftTitle'),
-      confirmLabel: t('sessions.deleteDraft'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await runAction({
+  function deleteDraft() {
+    return runAction({
+      confirmation: {
+        title: t('sessions.deleteDraftTitle'),
+        confirmLabel: t('sessions.deleteDraft'),
+        isDestructive: true,
+      },
       request: (api) => api.DELETE('/sessions/{sessionId}', { params }),
       successMessage: t('sessions.draftDeleted'),
       onSuccess: () => router.dismissTo(`/group/${session.groupId}`),

@@ -93,7 +93,7 @@ export function showDialog<Value extends string>(
   });
 }
 
-interface ConfirmOptions extends Omit<DialogOptions, 'choices'> {
+export interface ConfirmOptions extends Omit<DialogOptions, 'choices'> {
   confirmLabel: string;
   isDestructive?: boolean;
 }

@@ -5,8 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { SessionRow } from '@/components/session/SessionRow';
 import { Avatar, Badge, Button, Card, Divider, Icon, Pressable, Row, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useGroup } from '@/hooks/useGroups';
 import type { GroupSummary } from '@/services/api/types';
 import { isLeaderRole } from '@/utils/roles';
+
+import { InviteCard } from './InviteCard';
+
+/** A group's first need is players, so its card carries the invite code until someone joins. */
+function FirstInvite({ groupId }: { groupId: string }) {
+  const { data: group } = useGroup(groupId);
+  if (!group?.inviteCode) return null;
+  return (
+    <View style={styles.invite}>
+      <InviteCard groupName={group.name} inviteCode={group.inviteCode} />
+    </View>
+  );
+}
 
 export function GroupCard({ group }: { group: GroupSummary }) {
   const { t } = useTranslation();
@@ -30,6 +44,7 @@ export function GroupCard({ group }: { group: GroupSummary }) {
         </Row>
       </Pressable>
       <Divider />
+      {isLeader && group.memberCount === 1 && <FirstInvite groupId={group.id} />}
       {group.nextSession ? (
         <SessionRow session={group.nextSession} />
       ) : (
@@ -60,6 +75,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
+  invite: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   fill: { flex: 1 },
   noSession: { minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: 10 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardSlice, EmptyState, GradeBadge, Icon, ListRow, ScreenList } from '@/components/ui';
 import { useClubAction } from '@/hooks/useClubMutation';
 import type { Player } from '@/services/api/types';
-import { confirmAction, showActionSheet } from '@/store/overlays';
+import { showActionSheet } from '@/store/overlays';
 import { getPlayerName } from '@/utils/players';
 
 import type { GroupListProps } from './GroupListProps';
@@ -15,15 +15,14 @@ export function GuestList({ group, header, onRefresh }: GroupListProps) {
   const { runAction } = useClubAction();
   const [editedGuest, setEditedGuest] = useState<Player | null>(null);
 
-  async function anonymizeGuest(guest: Player) {
-    const isConfirmed = await confirmAction({
-      title: t('groups.guests.anonymizeTitle', { name: getPlayerName(guest) }),
-      message: t('groups.guests.anonymizeMessage'),
-      confirmLabel: t('groups.guests.anonymize'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await runAction({
+  function anonymizeGuest(guest: Player) {
+    return runAction({
+      confirmation: {
+        title: t('groups.guests.anonymizeTitle', { name: getPlayerName(guest) }),
+        message: t('groups.guests.anonymizeMessage'),
+        confirmLabel: t('groups.guests.anonymize'),
+        isDestructive: true,
+      },
       request: (api) =>
         api.DELETE('/groups/{groupId}/guests/{userId}', {
           params: { path: { groupId: group.id, userId: guest.id } },

@@ -9,14 +9,14 @@ import { showActionSheet } from '@/store/overlays';
 import { formatLongDate } from '@/utils/dates';
 import { isLeaderRole } from '@/utils/roles';
 
-import { buildSessionMessage } from './describeSession';
+import { buildSessionMessage, isSessionOpen } from './describeSession';
 
 export function SessionHeader({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
   const { cancelSession, deleteDraft } = useSessionActions(session);
   const { id, status } = session;
   const title = formatLongDate(session.startsAt);
-  const isOpen = status === 'published' || status === 'live';
+  const isOpen = isSessionOpen(session);
 
   function showMenu() {
     showActionSheet({

@@ -5,11 +5,13 @@ import { ListCard, ListRow } from '@/components/ui';
 import type { SessionDetail } from '@/services/api/types';
 import { isLeaderRole } from '@/utils/roles';
 
+import { isSessionOpen } from './describeSession';
+
 /** The screens under a session that apply to its status and the user's role. */
 export function SessionLinks({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
-  const { id, status } = session;
-  const canManage = isLeaderRole(session.role) && (status === 'published' || status === 'live');
+  const { id } = session;
+  const canManage = isLeaderRole(session.role) && isSessionOpen(session);
   const hasLeague = session.leagueRoundCount !== null && !session.isCancelled;
   const canSetUpLeague = canManage && session.format !== 'single' && !hasLeague;
   const openLeague = () => router.push(`/session/${id}/league`);

@@ -8,6 +8,7 @@ import { isLeaderRole } from '@/utils/roles';
 import { joinDetails } from '@/utils/text';
 
 import { AttendeeRow } from './AttendeeRow';
+import { isSessionOpen } from './describeSession';
 import { SessionFooter } from './SessionFooter';
 import { SessionHeader } from './SessionHeader';
 import { SessionLinks } from './SessionLinks';
@@ -17,7 +18,7 @@ export function SessionOverview({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
   const { checkInAll } = useAttendance(session.id);
   const { status, attendees } = session;
-  const isOpen = status === 'published' || status === 'live';
+  const isOpen = isSessionOpen(session);
   const canCheckIn = isOpen && isLeaderRole(session.role);
   const seatedAttendees = attendees.filter(({ state }) => state !== 'left');
   const checkedInCount = seatedAttendees.filter(({ checkedIn }) => checkedIn).length;

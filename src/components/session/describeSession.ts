@@ -65,3 +65,8 @@ export function buildSessionMessage(session: SessionDetail): string {
     i18n.t('sessions.shareLink', { link: Linking.createURL(`session/${session.id}`) }),
   ].join('\n');
 }
+
+/** Whether players can be signed up and checked in. */
+export function isSessionOpen({ status }: SessionSummary): boolean {
+  return status === 'published' || status === 'live';
+}

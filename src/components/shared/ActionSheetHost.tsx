@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { BottomSheet, Icon, ListRow } from '@/components/ui';
 import { hideActionSheet, useOverlayStore, type MenuAction } from '@/store/overlays';
 
@@ -29,7 +27,7 @@ function ActionRow({ action }: { action: MenuAction }) {
       isDestructive={isDestructive}
       disabled={Boolean(disabledReason)}
       trailing={isSelected ? <Icon name="check" color="primary" /> : null}
-      style={Boolean(disabledReason) && styles.disabled}
+      isMuted={Boolean(disabledReason)}
       onPress={() => {
         hideActionSheet();
         onPress();
@@ -37,5 +35,3 @@ function ActionRow({ action }: { action: MenuAction }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ disabled: { opacity: 0.55 } });

@@ -18,6 +18,8 @@ export interface ListRowProps extends Omit<PressableProps, 'children' | 'onPress
   /** Replaces the chevron of a pressable row; `null` removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Greys the title and the icon, and leaves the subtitle legible. */
+  isMuted?: boolean;
   onPress?: () => void;
 }
 
@@ -29,23 +31,20 @@ export function ListRow({
   badge,
   trailing,
   isDestructive,
+  isMuted,
   onPress,
   style,
   ...pressableProps
 }: ListRowProps) {
+  const stateColor = (isMuted && 'textSecondary') || (isDestructive && 'danger');
   const chevron = onPress && <Icon name="chevron-right" color="textSecondary" />;
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />}
+      {icon && <Icon name={icon} size={22} color={stateColor || 'primary'} />}
       {leading}
       <View style={styles.labels}>
         <View style={styles.titleRow}>
-          <Text
-            variant="label"
-            color={isDestructive ? 'danger' : 'text'}
-            numberOfLines={2}
-            style={styles.title}
-          >
+          <Text variant="label" color={stateColor || 'text'} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {badge}

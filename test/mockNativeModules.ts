@@ -26,5 +26,4 @@ jest.mock('expo-notifications', () => {
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   isLoaded: () => true,
-  useFonts: () => [true, null],
 }));

@@ -9,6 +9,7 @@ import { inbox } from './inbox';
 import { league } from './league';
 import { premium } from './premium';
 import { rankings } from './rankings';
+import { results } from './results';
 import { score } from './score';
 import { sessions } from './sessions';
 import { settings } from './settings';
@@ -25,6 +26,7 @@ export const en = {
   league,
   premium,
   rankings,
+  results,
   score,
   sessions,
   settings,

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Text } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
+import { useUserId } from '@/hooks/useMe';
+import { createStyles } from '@/hooks/useTheme';
+import type { RankingRow } from '@/services/api/types';
+import { formatSigned } from '@/utils/numbers';
+
+import { describeRecord, isRankShared, type RankingScope } from './describeRanking';
+
+/** The user's rank, record and rating; nothing when `rows` does not include the user. */
+export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: RankingScope }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const userId = useUserId();
+  const index = rows.findIndex(({ player }) => player.id === userId);
+  const row = rows[index];
+  if (!row) return null;
+
+  return (
+    <Card accessible testID="own-rank" tone="highlight" style={styles.card}>
+      <View style={styles.disc}>
+        <Text
+          variant="heading"
+          weight="extrabold"
+          color="onPrimary"
+          allowFontScaling={false}
+          style={styles.rank}
+        >
+          {row.rank}
+        </Text>
+      </View>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="heading">
+            {t(isRankShared(rows, index) ? 'rankings.own.sharedTitle' : 'rankings.own.title')}
+          </Text>
+          <Text isTabular variant="title">
+            {Math.round(row.rating)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color="textSecondary">
+            {describeRecord(row)}
+          </Text>
+          <Text variant="small" color={Math.round(row.ratingChange) < 0 ? 'danger' : 'success'}>
+            {t(`rankings.own.change.${scope}`, { change: formatSigned(row.ratingChange) })}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
+  disc: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  rank: { fontSize: 19, lineHeight: 24 },
+  lines: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));

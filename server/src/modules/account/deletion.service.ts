@@ -13,12 +13,12 @@ import {
   users,
 } from '../../db/schema.js';
 import { runTransaction } from '../../db/transaction.js';
-import { eraseGroup } from '../group/groupDeletion.service.js';
+import { eraseGroups } from '../group/groupDeletion.service.js';
 import { lockGroups } from '../membership/membership.access.js';
 import { assignOwner, withdrawFromGroup } from '../membership/membership.service.js';
 import { playerColumns } from '../player/player.queries.js';
 import { anonymisePlayer } from '../player/player.service.js';
-import { lockOpenSessionsOfGroups } from '../session/session.locks.js';
+import { lockOpenSessionsOfPlayer } from '../session/session.locks.js';
 import { lockAccount } from './account.queries.js';
 
 /** The longest-serving co-leader, else the longest-serving member. */
@@ -61,18 +61,22 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
   return runTransaction(context.database, async (transaction) => {
     const { database } = transaction;
     const { email } = await lockAccount(database, userId, context.clock.now());
+    // Before the user's row, in the lock order of a sign-in.
+    await database.delete(signInCodes).where(eq(signInCodes.email, email));
     const userMemberships = await database
       .select()
       .from(memberships)
       .where(eq(memberships.userId, userId));
     const groupIds = userMemberships.map(({ groupId }) => groupId);
     await lockGroups(database, groupIds);
-    await lockOpenSessionsOfGroups(database, groupIds);
+    await lockOpenSessionsOfPlayer(database, userId);
 
+    const emptyGroupIds: string[] = [];
     for (const { id: groupId, successor } of await listOwnedGroups(database, userId)) {
       if (successor) await assignOwner(context, transaction, { groupId, userId: successor.id });
-      else await eraseGroup(context, transaction, groupId);
+      else emptyGroupIds.push(groupId);
     }
+    await eraseGroups(context, transaction, emptyGroupIds);
     for (const groupId of groupIds)
       await withdrawFromGroup(context, transaction, { groupId, userId });
     await anonymisePlayer(context, transaction, userId);
@@ -80,7 +84,6 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     for (const table of [memberships, authTokens, feedback, announcements, subscriptions]) {
       await database.delete(table).where(eq(table.userId, userId));
     }
-    await database.delete(signInCodes).where(eq(signInCodes.email, email));
     await database.delete(accounts).where(eq(accounts.email, email));
     transaction.afterCommit(() => context.realtime.disconnectUsers([userId]));
   });

@@ -1,5 +1,6 @@
-import { eq, inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { AdvisoryLock } from '../../db/advisoryLocks.js';
 import { announcements, groups, guests, memberships, seasons, sessions } from '../../db/schema.js';
 import type { Transaction } from '../../db/transaction.js';
 import { writeBoardAsSystem } from '../board/board.write.js';
@@ -8,43 +9,57 @@ import { anonymisePlayer } from '../player/player.service.js';
 import { lockOpenSessionsOfGroups } from '../session/session.locks.js';
 import { closeBoard } from '../session/session.rules.js';
 
-/** Erases the group's text and memberships. Finished games stay, because ratings depend on them. */
-export async function eraseGroup(
+async function closeSessions(
   context: Context,
   transaction: Transaction,
-  groupId: string,
+  groupIds: string[],
 ): Promise<void> {
-  const { database } = transaction;
-  for (const sessionId of await lockOpenSessionsOfGroups(database, [groupId])) {
+  const sessionIds = await lockOpenSessionsOfGroups(transaction.database, groupIds);
+  for (const sessionId of sessionIds) {
     await writeBoardAsSystem(context, transaction, sessionId, (board, { now }) => {
       closeBoard(board, 'void', now);
     });
   }
-  for (const guest of await database
-    .delete(guests)
-    .where(eq(guests.groupId, groupId))
-    .returning()) {
-    await anonymisePlayer(context, transaction, guest.userId);
-  }
+  // A session that started while this waited for its lock may have published its next occurrence.
+  if (sessionIds.length > 0) await closeSessions(context, transaction, groupIds);
+}
 
-  const isInGroup = eq(sessions.groupId, groupId);
+/** Erases the groups' text and memberships. Finished games stay, because ratings depend on them. */
+export async function eraseGroups(
+  context: Context,
+  transaction: Transaction,
+  groupIds: string[],
+): Promise<void> {
+  if (groupIds.length === 0) return;
+  const { database } = transaction;
+  const isInGroups = inArray(sessions.groupId, groupIds);
+  await closeSessions(context, transaction, groupIds);
+  await database.update(sessions).set({ venue: '' }).where(isInGroups);
+
+  // The lock order of a rating replay: sessions (closed ones too), the ratings lock, then users.
+  await database.execute(sql`select pg_advisory_xact_lock_shared(${AdvisoryLock.ratings}, 0)`);
+  const erasedGuests = await database
+    .delete(guests)
+    .where(inArray(guests.groupId, groupIds))
+    .returning();
+  for (const { userId } of erasedGuests) await anonymisePlayer(context, transaction, userId);
+
   await database
     .delete(announcements)
     .where(
       inArray(
         announcements.sessionId,
-        database.select({ id: sessions.id }).from(sessions).where(isInGroup),
+        database.select({ id: sessions.id }).from(sessions).where(isInGroups),
       ),
     );
-  await database.update(sessions).set({ venue: '' }).where(isInGroup);
-  await database.delete(seasons).where(eq(seasons.groupId, groupId));
+  await database.delete(seasons).where(inArray(seasons.groupId, groupIds));
   await database
     .update(groups)
     .set({ name: '', inviteCode: null, ownerId: null, deletedAt: context.clock.now() })
-    .where(eq(groups.id, groupId));
+    .where(inArray(groups.id, groupIds));
   const members = await database
     .delete(memberships)
-    .where(eq(memberships.groupId, groupId))
+    .where(inArray(memberships.groupId, groupIds))
     .returning();
   transaction.afterCommit(() =>
     context.realtime.disconnectUsers(members.map(({ userId }) => userId)),
@@ -53,6 +68,6 @@ export async function eraseGroup(
 
 export function deleteGroup(context: Context, userId: string, groupId: string): Promise<void> {
   return writeGroup(context, { groupId, userId, minimumRole: 'owner' }, (transaction) =>
-    eraseGroup(context, transaction, groupId),
+    eraseGroups(context, transaction, [groupId]),
   );
 }

@@ -1,4 +1,3 @@
-import { current } from 'immer';
 import type { GameRow } from '../../db/schema.js';
 import { ApiError } from '../../errors.js';
 import {
@@ -40,7 +39,12 @@ export function selectLineUp(
     isWaiting(board.attendances[userId]) || board.attendances[userId]?.state === 'playing';
   const convertSide = (userIds: string[] = []) =>
     userIds.map((userId) => convertToWaitingPlayer(board, getAttendance(board, userId)));
-  const constraints = current(board).pairingConstraints;
+  // Copied, because the result outlives the draft that `board` is.
+  const constraints = board.pairingConstraints.map(({ id, type, userIds }) => ({
+    id,
+    type,
+    userIds: [userIds[0], userIds[1]] satisfies typeof userIds,
+  }));
   const playersPerSide = getPlayersPerSide(board);
   const placedPlayers = {
     sideA: convertSide(partialGame?.sideA),

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { users, type UserRow } from '../../db/schema.js';
 import type { Transaction } from '../../db/transaction.js';
 import { writeBoardAsSystem } from '../board/board.write.js';
-import { lockOpenSessionsOfAttendee } from '../session/session.locks.js';
+import { lockOpenSessionsOfPlayer } from '../session/session.locks.js';
 import { getPlayer } from './player.queries.js';
 
 /** Changes a user row and shows the change on every open board that lists the user. */
@@ -14,7 +14,7 @@ export async function updatePlayer(
   changes: Partial<UserRow>,
 ): Promise<void> {
   const { database } = transaction;
-  const sessionIds = await lockOpenSessionsOfAttendee(database, userId);
+  const sessionIds = await lockOpenSessionsOfPlayer(database, userId);
   await database.update(users).set(changes).where(eq(users.id, userId));
   const player = await getPlayer(database, userId);
   for (const sessionId of sessionIds) {

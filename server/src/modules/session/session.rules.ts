@@ -46,20 +46,21 @@ export function setCourts(board: Board, courts: number[]): void {
   board.session.courts = [...new Set(courts)].sort((a, b) => a - b);
 }
 
-/** Returns whether the edit changed something that members plan around. */
+/** Returns whether to announce the edit. A live board shows a change of set-up by itself. */
 export function applySessionForm(board: Board, form: SessionForm, now: Date): boolean {
   assertOpen(board);
   const { session } = board;
   const { courts, ...columns } = convertFormToColumns(form);
   const isEndChanged = +form.endsAt !== +session.endsAt;
   const isFormatChanged = form.format !== session.format || form.gameType !== session.gameType;
-  const isNoteworthy =
-    isEndChanged ||
+  const isScheduleChanged =
+    isEndChanged || +form.startsAt !== +session.startsAt || form.venue !== session.venue;
+  const isSetUpChanged =
     isFormatChanged ||
-    +form.startsAt !== +session.startsAt ||
-    form.venue !== session.venue;
-
-  if (isEndChanged && session.status === 'published') assertEndsInFuture(form.endsAt, now);
+    form.capacity !== session.capacity ||
+    form.targetPoints !== session.targetPoints ||
+    courts.join() !== session.courts.join();
+  if (isEndChanged && session.status !== 'draft') assertEndsInFuture(form.endsAt, now);
   if (isFormatChanged) assertFormatUnlocked(board);
   const attendeeCount = countAttendees(board);
   if (form.capacity < attendeeCount) {
@@ -70,7 +71,10 @@ export function applySessionForm(board: Board, form: SessionForm, now: Date): bo
   }
   setCourts(board, courts);
   Object.assign(session, columns);
-  return isNoteworthy;
+  if (session.gameType === 'singles') {
+    board.pairingConstraints = board.pairingConstraints.filter(({ type }) => type !== 'together');
+  }
+  return isScheduleChanged || (isSetUpChanged && session.status !== 'live');
 }
 
 /** `finish` keeps the current scores as results; a game at 0–0 is cancelled either way. */

@@ -1,12 +1,18 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { getOnlyRow } from '../../db/database.js';
+import { getOnlyRow, type Queryable } from '../../db/database.js';
 import { sessions } from '../../db/schema.js';
 import { runTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { assertBelowLimit } from '../../limits.js';
 import { announceSession } from '../announcement/announcement.service.js';
-import { assertLive, assertOpen, listActiveGames, type Board } from '../board/board.state.js';
+import {
+  assertLive,
+  assertOpen,
+  listActiveGames,
+  type Board,
+  type BoardSession,
+} from '../board/board.state.js';
 import { writeBoardAsLeader, type SystemWrite } from '../board/board.write.js';
 import { writeGroup } from '../membership/membership.access.js';
 import { requireSessionRole } from './session.access.js';
@@ -49,6 +55,22 @@ export function createSession(
       await announceSession(context, transaction, session, 'published', userId);
     return getSession(database, userId, session.id);
   });
+}
+
+/** Returns the id of the session that has taken over the weekly repeat of `session`. */
+async function findNextOccurrenceId(database: Queryable, session: BoardSession, now: Date) {
+  const [nextSession] = await database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.groupId, session.groupId),
+        eq(sessions.startsAt, getNextWeeklyTimes(session, now).startsAt),
+        eq(sessions.status, 'published'),
+        sessions.isRepeatedWeekly,
+      ),
+    );
+  return nextSession?.id;
 }
 
 /** If the session repeats, publishes its next occurrence, which takes over the weekly repeat. */
@@ -94,7 +116,13 @@ export function updateSession(
   form: SessionForm,
 ) {
   return writeBoardAsLeader(context, userId, sessionId, async (board, write) => {
+    // A form that was opened before the start still says that this session repeats.
+    const isRepeatTakenOver =
+      board.session.status === 'live' &&
+      (await findNextOccurrenceId(write.transaction.database, board.session, write.now)) !==
+        undefined;
     const isNoteworthy = applySessionForm(board, form, write.now);
+    if (isRepeatTakenOver) board.session.isRepeatedWeekly = false;
     if (isNoteworthy && board.session.status !== 'draft') {
       await announceSession(context, write.transaction, board.session, 'changed', userId);
     }
@@ -171,16 +199,28 @@ export function deleteDraft(context: Context, userId: string, sessionId: string)
   });
 }
 
-export function updateBoardSettings(
+/** A live session's next occurrence is already published, and inherits `selectionMode` here. */
+export async function updateBoardSettings(
   context: Context,
   userId: string,
   sessionId: string,
   settings: BoardSettings,
-) {
-  return writeBoardAsLeader(context, userId, sessionId, (board) => {
-    assertOpen(board);
-    Object.assign(board.session, settings);
-  });
+): Promise<void> {
+  const { selectionMode } = settings;
+  const { result: nextSessionId } = await writeBoardAsLeader(
+    context,
+    userId,
+    sessionId,
+    (board, { transaction, now }) => {
+      assertOpen(board);
+      Object.assign(board.session, settings);
+      return selectionMode && board.session.status === 'live'
+        ? findNextOccurrenceId(transaction.database, board.session, now)
+        : undefined;
+    },
+  );
+  // A second transaction, because one that locks two sessions must lock them in id order.
+  if (nextSessionId) await updateBoardSettings(context, userId, nextSessionId, { selectionMode });
 }
 
 export function setCourtInUse(

@@ -57,7 +57,9 @@ describe('a token', () => {
 describe('a profile', () => {
   async function saveName(displayName: string, fields = {}) {
     const user = await server.signInAs();
-    return user.call('updateProfile', { body: { displayName, gender: 'F', grade: 'B', ...fields } });
+    return user.call('updateProfile', {
+      body: { displayName, gender: 'F', grade: 'B', ...fields },
+    });
   }
 
   it.each([

@@ -20,7 +20,9 @@ describe('deleting an account', () => {
     await user.call('redeemReceipt', { body: { receipt: 'fake|store-42|2031-01-01T00:00:00Z' } });
     const findPersonalData = async () => {
       const dump = await dumpTables(server.database);
-      return [user.email, 'Zephyrine', 'A private message', 'store-42'].filter((text) => dump.includes(text));
+      return [user.email, 'Zephyrine', 'A private message', 'store-42'].filter((text) =>
+        dump.includes(text),
+      );
     };
     expect(await findPersonalData()).toHaveLength(4);
 
@@ -54,7 +56,11 @@ describe('deleting an account', () => {
     await session.playGame([0, 1, 2, 3]);
     await session.playGame([0, 2, 1, 3]);
     const listOtherRows = async () =>
-      new Set((await session.call('getSessionRankings')).filter(({ player }) => player.id !== session.getPlayer(0).id));
+      new Set(
+        (await session.call('getSessionRankings')).filter(
+          ({ player }) => player.id !== session.getPlayer(0).id,
+        ),
+      );
     const rowsBefore = await listOtherRows();
     await session.getPlayer(0).call('deleteAccount');
     expect(await listOtherRows()).toEqual(rowsBefore);

@@ -97,7 +97,10 @@ describe('analysis', () => {
 
   it('gives a free user no older games on a later page', async () => {
     const player = (await playGames(15)).getPlayer(0);
-    expect(await player.call('listPlayedGames')).toMatchObject({ items: { length: 10 }, nextOffset: null });
+    expect(await player.call('listPlayedGames')).toMatchObject({
+      items: { length: 10 },
+      nextOffset: null,
+    });
     expect((await player.call('listPlayedGames', { offset: 10 })).items).toEqual([]);
   });
 

@@ -12,7 +12,8 @@ const client = server.createClient();
 
 const createEmail = () => `${randomUUID()}@example.com`;
 const sendCodeRequest = (email: string) => client.call('requestCode', { body: { email } });
-const verifyCode = (email: string, code: string) => client.call('verifyCode', { body: { email, code } });
+const verifyCode = (email: string, code: string) =>
+  client.call('verifyCode', { body: { email, code } });
 
 async function requestCode(email = createEmail()) {
   await sendCodeRequest(email);
@@ -49,7 +50,10 @@ describe('a sign-in code', () => {
 
   it('is stored only as a bcrypt hash', async () => {
     const { email, code } = await requestCode();
-    const [row] = await server.database.select().from(signInCodes).where(eq(signInCodes.email, email));
+    const [row] = await server.database
+      .select()
+      .from(signInCodes)
+      .where(eq(signInCodes.email, email));
     expect(row?.codeHash).toMatch(/^\$2[aby]\$/);
     expect(Object.values(requireDefined(row))).not.toContain(code);
   });
@@ -111,7 +115,9 @@ describe('a sign-in code', () => {
 describe('the sign-in limits', () => {
   it('allow five requests an hour per normalised email, parallel ones included', async () => {
     const email = createEmail();
-    const requests = createArray(6, (index) => sendCodeRequest(index % 2 ? email : email.toUpperCase()));
+    const requests = createArray(6, (index) =>
+      sendCodeRequest(index % 2 ? email : email.toUpperCase()),
+    );
     expect(await countOutcomes(requests)).toEqual({ OK: 5, CODE_REQUEST_LIMIT_REACHED: 1 });
     clock.advance({ hours: 1 });
     expect(await sendCodeRequest(email)).toEqual({});
@@ -119,7 +125,10 @@ describe('the sign-in limits', () => {
 
   it('pause an email for a day after 30 wrong guesses', async () => {
     const { email } = await requestCode();
-    await server.database.update(signInCodes).set({ failedAttemptCount: 28 }).where(eq(signInCodes.email, email));
+    await server.database
+      .update(signInCodes)
+      .set({ failedAttemptCount: 28 })
+      .where(eq(signInCodes.email, email));
     const { code } = await requestCode(email);
 
     expect(await guessConcurrently(email, 4)).toEqual({ CODE_INVALID: 2, SIGN_IN_PAUSED: 2 });

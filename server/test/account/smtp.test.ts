@@ -51,7 +51,10 @@ describe('the SMTP mailer', () => {
   });
 
   it('reports a refused message, counts no request and logs no address', async () => {
-    await expectError(client.call('requestCode', { body: { email: REFUSED_EMAIL } }), 'MAIL_UNAVAILABLE');
+    await expectError(
+      client.call('requestCode', { body: { email: REFUSED_EMAIL } }),
+      'MAIL_UNAVAILABLE',
+    );
     expect(await server.database.$count(signInCodes, eq(signInCodes.email, REFUSED_EMAIL))).toBe(0);
     const log = server.logLines.splice(0).join();
     expect(log).toContain('Sending a sign-in code failed');

@@ -181,7 +181,10 @@ describe('the queue', () => {
   );
 
   it('levels a player who returns from a long rest with minimizeRepeats', async () => {
-    const session = await TestSession.create(server, { selectionMode: 'minimizeRepeats', players: 5 });
+    const session = await TestSession.create(server, {
+      selectionMode: 'minimizeRepeats',
+      players: 5,
+    });
     await session.move(4, { type: 'resting' });
     await session.playGame();
     server.clock.advance({ minutes: 15 });

@@ -33,7 +33,9 @@ describe('a broadcast', () => {
     const viewer = await addViewer(session);
     const body = { displayName: 'Renamed', gender: 'F', grade: 'A' };
     await session.getPlayer(0).call('updateProfile', { body });
-    await expect.poll(() => viewer.listBroadcasts()).toMatchObject([{ payload: { players: [body] } }]);
+    await expect
+      .poll(() => viewer.listBroadcasts())
+      .toMatchObject([{ payload: { players: [body] } }]);
   });
 
   it('takes by and at from the token and the server clock', async () => {
@@ -100,7 +102,10 @@ describe('the call to a court', () => {
     await player.connect();
     const { id: gameId } = await session.startGame();
     await session.moveToCourt(0, 1, 'B', 2);
-    await session.changeGame('reopenGame', await session.score(await session.getGame(gameId), [21, 3]));
+    await session.changeGame(
+      'reopenGame',
+      await session.score(await session.getGame(gameId), [21, 3]),
+    );
     await session.moveToCourt(4, 1, 'A', 1);
 
     await expect.poll(() => listPushes(session.getPlayer(4).id)).toHaveLength(1);

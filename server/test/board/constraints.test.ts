@@ -10,7 +10,11 @@ const { database } = server;
 describe('the database refuses', () => {
   it.each<[string, string, (session: TestSession) => Partial<GameRow>]>([
     ['two games on a court', 'games_one_active_per_court', () => ({ court: 1 })],
-    ['a player on two courts', 'active_players_one_game_per_player', (session) => ({ sideA: session.getIds(0) })],
+    [
+      'a player on two courts',
+      'active_players_one_game_per_player',
+      (session) => ({ sideA: session.getIds(0) }),
+    ],
     ['a player on both sides', 'games_sides_disjoint', (session) => ({ sideA: session.getIds(3) })],
     ['a negative score', 'games_score_range', () => ({ scoreA: -1 })],
   ])('%s', async (_, constraint, getChanges) => {
@@ -25,7 +29,10 @@ describe('the database refuses', () => {
   it('two owners of a group', async () => {
     const session = await TestSession.create(server, { players: 1 });
     await expect(
-      database.update(memberships).set({ role: 'owner' }).where(eq(memberships.groupId, session.group.id)),
+      database
+        .update(memberships)
+        .set({ role: 'owner' })
+        .where(eq(memberships.groupId, session.group.id)),
     ).rejects.toMatchObject({ cause: { constraint: 'memberships_one_owner' } });
   });
 });

@@ -28,7 +28,10 @@ describe('cancelling a game', () => {
 
   it('is refused once it has finished', async () => {
     const session = await TestSession.create(server);
-    await expectError(session.changeGame('cancelGame', await session.playGame()), 'GAME_NOT_ON_COURT');
+    await expectError(
+      session.changeGame('cancelGame', await session.playGame()),
+      'GAME_NOT_ON_COURT',
+    );
   });
 });
 
@@ -103,7 +106,10 @@ describe('a finished game', () => {
     const session = await TestSession.create(server);
     const game = await session.playGame();
     await session.changeGame('voidGame', game);
-    await expectError(session.changeGame('voidGame', await session.getGame(game.id)), 'GAME_NOT_FINISHED');
+    await expectError(
+      session.changeGame('voidGame', await session.getGame(game.id)),
+      'GAME_NOT_FINISHED',
+    );
   });
 
   it('can be recorded afterwards, and is rated and counted', async () => {

@@ -12,7 +12,11 @@ describe('up next', () => {
     await session.prepareGame([0, 1]);
     await session.prepareGame([2, 3]);
     const [firstGame, secondGame] = await session.listQueuedGames();
-    return { session, firstId: requireDefined(firstGame).id, secondId: requireDefined(secondGame).id };
+    return {
+      session,
+      firstId: requireDefined(firstGame).id,
+      secondId: requireDefined(secondGame).id,
+    };
   }
 
   it('gives a free court its first game', async () => {
@@ -72,7 +76,9 @@ describe('up next', () => {
     const session = await TestSession.create(server, { players: 5 });
     await session.startGame();
     await session.call('prepareGame', { body: { mode: 'auto' } });
-    expect((await session.listQueuedGames()).flatMap(getPlayerIds)).toContain(session.getPlayer(4).id);
+    expect((await session.listQueuedGames()).flatMap(getPlayerIds)).toContain(
+      session.getPlayer(4).id,
+    );
   });
 });
 
@@ -82,7 +88,8 @@ describe('a gender mode', () => {
   it('mixed puts one woman on each side', async () => {
     const session = await TestSession.create(server, { players });
     const { game } = await session.assign(1, { mode: 'auto', genderMode: 'mixed' });
-    const countWomen = (side: string[]) => side.filter((id) => session.getIds(3, 4).includes(id)).length;
+    const countWomen = (side: string[]) =>
+      side.filter((id) => session.getIds(3, 4).includes(id)).length;
     expect([game.sideA, game.sideB].map(countWomen)).toEqual([1, 1]);
   });
 
@@ -94,7 +101,9 @@ describe('a gender mode', () => {
 
 describe('a pairing request', () => {
   function addRequest(session: TestSession, type: string, indexes = [0, 1]) {
-    return session.call('addPairingConstraint', { body: { type, userIds: session.getIds(...indexes) } });
+    return session.call('addPairingConstraint', {
+      body: { type, userIds: session.getIds(...indexes) },
+    });
   }
 
   it('keeps two players together, game after game', async () => {
@@ -108,7 +117,9 @@ describe('a pairing request', () => {
   it('keeps two players apart', async () => {
     const session = await TestSession.create(server, { players: 5 });
     await addRequest(session, 'apart');
-    expect(getPlayerIds(await session.autoFill())).toEqual(expect.arrayContaining(session.getIds(2, 3, 4)));
+    expect(getPlayerIds(await session.autoFill())).toEqual(
+      expect.arrayContaining(session.getIds(2, 3, 4)),
+    );
   });
 
   it('is reported as unmet when there is no alternative', async () => {
@@ -137,7 +148,9 @@ describe('a pairing request', () => {
     const session = await TestSession.create(server);
     await addRequest(session, 'together', [0, 1]);
     await addRequest(session, 'together', [0, 2]);
-    expect(await session.call('listPairingConstraints')).toMatchObject([{ userIds: session.getIds(0, 2) }]);
+    expect(await session.call('listPairingConstraints')).toMatchObject([
+      { userIds: session.getIds(0, 2) },
+    ]);
   });
 
   it('can be deleted', async () => {

@@ -22,14 +22,18 @@ describe('a new group', () => {
 
   it.each([0, 21])('cannot have %i courts', async (courtCount) => {
     const user = await server.createUser();
-    await expectError(user.call('createGroup', { body: { name: 'Club', courtCount } }), 'VALIDATION_FAILED');
+    await expectError(
+      user.call('createGroup', { body: { name: 'Club', courtCount } }),
+      'VALIDATION_FAILED',
+    );
   });
 });
 
 describe('joining by code', () => {
   it('ignores case and spaces', async () => {
     const group = await TestGroup.create(server);
-    const typedCode = ` ${group.inviteCode.slice(0, 3)} ${group.inviteCode.slice(3)} `.toLowerCase();
+    const typedCode =
+      ` ${group.inviteCode.slice(0, 3)} ${group.inviteCode.slice(3)} `.toLowerCase();
     expect(await group.join(await server.createUser(), typedCode)).toMatchObject({
       id: group.id,
       role: 'member',
@@ -82,7 +86,12 @@ describe('joining by code', () => {
 describe('deleting a group', () => {
   it('erases its text', async () => {
     const group = await TestGroup.create(server, 'Erased Club');
-    await TestSession.create(server, { group, venue: 'Erased Hall', isRepeatedWeekly: true, players: 1 });
+    await TestSession.create(server, {
+      group,
+      venue: 'Erased Hall',
+      isRepeatedWeekly: true,
+      players: 1,
+    });
     await group.createGuest('Erased Guest');
     await group.call('startSeason', { body: { name: 'Erased Season' } });
     await group.call('deleteGroup');
@@ -120,7 +129,9 @@ describe('a guest', () => {
 
   it('is rated from 1500 in the session rankings', async () => {
     const { session, guest } = await playWithGuest();
-    const row = (await session.call('getSessionRankings')).find(({ player }) => player.id === guest.id);
+    const row = (await session.call('getSessionRankings')).find(
+      ({ player }) => player.id === guest.id,
+    );
     expect([1488, 1512]).toContain(row?.rating);
   });
 
@@ -147,7 +158,10 @@ describe('a guest', () => {
     const { session, guest } = await playWithGuest();
     await session.call('anonymiseGuest', { userId: guest.id });
     const { players } = await session.call('listResults');
-    expect(players.find(({ id }) => id === guest.id)).toMatchObject({ kind: 'former', displayName: null });
+    expect(players.find(({ id }) => id === guest.id)).toMatchObject({
+      kind: 'former',
+      displayName: null,
+    });
     expect(await session.listWaitingIds()).toEqual(session.getIds(0));
   });
 

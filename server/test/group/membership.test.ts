@@ -68,7 +68,10 @@ describe('the owner', () => {
   it('cannot transfer ownership to a removed member', async () => {
     const { group, member } = await createGroup();
     await group.call('removeMember', { userId: member.id });
-    await expectError(group.call('transferOwnership', { body: { userId: member.id } }), 'NOT_FOUND');
+    await expectError(
+      group.call('transferOwnership', { body: { userId: member.id } }),
+      'NOT_FOUND',
+    );
   });
 });
 

@@ -94,7 +94,10 @@ describe('an individual league', () => {
     const session = await createLeague(2, { players: 4 });
     const game = await session.autoFill();
     await session.changeGame('cancelGame', game);
-    expect((await session.listQueuedGames())[0]).toMatchObject({ sideA: game.sideA, fixtureRound: 1 });
+    expect((await session.listQueuedGames())[0]).toMatchObject({
+      sideA: game.sideA,
+      fixtureRound: 1,
+    });
   });
 
   it('keeps a tag from being taken off a league game', async () => {
@@ -126,7 +129,10 @@ describe('an individual league', () => {
   it('regenerates once when two processes run the job at once', async () => {
     const session = await createLeague(2, { players: 4 });
     await session.addPlayer();
-    await Promise.all([regenerateStaleSchedules(server.context), regenerateStaleSchedules(server.context)]);
+    await Promise.all([
+      regenerateStaleSchedules(server.context),
+      regenerateStaleSchedules(server.context),
+    ]);
     expect(await session.listQueuedGames()).toHaveLength(2);
   });
 
@@ -137,6 +143,8 @@ describe('an individual league', () => {
     await confirmRounds(session, 1);
     server.clock.advance({ minutes: 1 });
     await fillDueCourts(server.context);
-    expect((await session.getSnapshot()).games).toMatchObject([{ status: 'onCourt', fixtureRound: 1 }]);
+    expect((await session.getSnapshot()).games).toMatchObject([
+      { status: 'onCourt', fixtureRound: 1 },
+    ]);
   });
 });

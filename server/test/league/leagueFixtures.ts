@@ -24,7 +24,9 @@ export async function playQueuedGames(
   const totalCount = gameCount ?? (await session.listQueuedGames()).length;
   while (playedGames.length < totalCount) {
     const game = await session.autoFill();
-    playedGames.push(await session.finish(game, game.sideB.includes(winnerId) ? [15, 21] : [21, 15]));
+    playedGames.push(
+      await session.finish(game, game.sideB.includes(winnerId) ? [15, 21] : [21, 15]),
+    );
   }
   return playedGames;
 }

@@ -7,7 +7,10 @@ import { TestSession, type SessionOptions } from '../support/session.js';
 import { confirmTeams, countGamesOf, playQueuedGames, previewTeams } from './leagueFixtures.js';
 
 const server = await startTestServer();
-const TWO_TEAMS = [[0, 1, 2, 3], [4, 5, 6, 7]];
+const TWO_TEAMS = [
+  [0, 1, 2, 3],
+  [4, 5, 6, 7],
+];
 
 function createSession(options: SessionOptions = {}) {
   return TestSession.create(server, { format: 'teamLeague', players: 8, ...options });
@@ -43,12 +46,39 @@ describe('a team league preview', () => {
 
 describe('confirming a team league', () => {
   it.each([
-    ['sizes that differ by two', [[0, 1, 2, 3], [4, 5]], 'TEAMS_INVALID'],
-    ['a missing attendee', [[0, 1, 2], [3, 4]], 'LEAGUE_PLAYERS_CHANGED'],
-    ['a player in two teams', [[0, 1, 2], [0, 4, 5]], 'LEAGUE_PLAYERS_CHANGED'],
+    [
+      'sizes that differ by two',
+      [
+        [0, 1, 2, 3],
+        [4, 5],
+      ],
+      'TEAMS_INVALID',
+    ],
+    [
+      'a missing attendee',
+      [
+        [0, 1, 2],
+        [3, 4],
+      ],
+      'LEAGUE_PLAYERS_CHANGED',
+    ],
+    [
+      'a player in two teams',
+      [
+        [0, 1, 2],
+        [0, 4, 5],
+      ],
+      'LEAGUE_PLAYERS_CHANGED',
+    ],
   ] as const)('refuses %s', async (_, teams, code) => {
     const session = await createSession({ players: 6 });
-    await expectError(confirmTeams(session, teams.map((team) => [...team])), code);
+    await expectError(
+      confirmTeams(
+        session,
+        teams.map((team) => [...team]),
+      ),
+      code,
+    );
   });
 
   it('twice at once stores one schedule', async () => {
@@ -78,7 +108,11 @@ describe('confirming a team league', () => {
 describe('a team league', () => {
   it('plays to its final standings, at 2 points a win', async () => {
     const session = await createSession({ players: 6 });
-    await confirmTeams(session, [[0, 1], [2, 3], [4, 5]]);
+    await confirmTeams(session, [
+      [0, 1],
+      [2, 3],
+      [4, 5],
+    ]);
     await playQueuedGames(session, { winnerId: session.getPlayer(4).id });
     expect((await session.call('getStandings')).teams).toMatchObject([
       { rank: 1, team: { name: 'Team 3' }, leaguePoints: 4, pointDifference: 12 },
@@ -95,12 +129,17 @@ describe('a team league', () => {
     await regenerateStaleSchedules(server.context);
     const remainingGames = await playQueuedGames(session);
     expect(countGamesOf(session.getPlayer(3).id, remainingGames)).toBe(0);
-    expect((await session.call('getStandings')).teams).toMatchObject(Array(2).fill({ gameCount: 2 }));
+    expect((await session.call('getStandings')).teams).toMatchObject(
+      Array(2).fill({ gameCount: 2 }),
+    );
   });
 
   it('puts a late arrival in the smallest team and its games', async () => {
     const session = await createSession({ players: 7 });
-    await confirmTeams(session, [[0, 1, 2, 3], [4, 5, 6]]);
+    await confirmTeams(session, [
+      [0, 1, 2, 3],
+      [4, 5, 6],
+    ]);
     const latePlayer = await session.addPlayer();
     await regenerateStaleSchedules(server.context);
     expect((await session.getSnapshot()).teams[1]?.memberIds).toContain(latePlayer.id);
@@ -109,7 +148,11 @@ describe('a team league', () => {
 
   it('drops the fixtures of a team that can no longer field a pair', async () => {
     const session = await createSession({ players: 6 });
-    await confirmTeams(session, [[0, 1], [2, 3], [4, 5]]);
+    await confirmTeams(session, [
+      [0, 1],
+      [2, 3],
+      [4, 5],
+    ]);
     await session.call('removeMember', { userId: session.getPlayer(0).id });
     await regenerateStaleSchedules(server.context);
     expect(await session.listQueuedGames()).toMatchObject([session.getLineUp([2, 3, 4, 5])]);
@@ -118,7 +161,12 @@ describe('a team league', () => {
 
 describe('team standings', () => {
   const createTeams = (ids: string[]) => ids.map((id) => ({ id, name: id, memberIds: [] }));
-  const createResult = (teamA: string, teamB: string, scoreA: number, scoreB: number) => ({ teamA, teamB, scoreA, scoreB });
+  const createResult = (teamA: string, teamB: string, scoreA: number, scoreB: number) => ({
+    teamA,
+    teamB,
+    scoreA,
+    scoreB,
+  });
 
   it('rank 55–45 above 60–58 at equal league points', () => {
     const results = [createResult('X', 'Z', 60, 58), createResult('Y', 'Z', 55, 45)];
@@ -129,8 +177,14 @@ describe('team standings', () => {
   it.each(['ABC', 'ACB', 'BAC', 'BCA', 'CAB', 'CBA'])(
     'share a rank after a cycle of 21–19 wins, in input order %s',
     (order) => {
-      const results = [createResult('A', 'B', 21, 19), createResult('B', 'C', 21, 19), createResult('C', 'A', 21, 19)];
-      expect(computeTeamStandings(createTeams(Array.from(order)), results)).toMatchObject(Array(3).fill({ rank: 1 }));
+      const results = [
+        createResult('A', 'B', 21, 19),
+        createResult('B', 'C', 21, 19),
+        createResult('C', 'A', 21, 19),
+      ];
+      expect(computeTeamStandings(createTeams(Array.from(order)), results)).toMatchObject(
+        Array(3).fill({ rank: 1 }),
+      );
     },
   );
 });

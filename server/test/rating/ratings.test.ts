@@ -70,13 +70,30 @@ describe('rankings', () => {
   async function listRanks(results: [indexes: number[], score: [number, number]][]) {
     const session = await TestSession.create(server, { gameType: 'singles' });
     for (const [indexes, score] of results) await session.recordGame(indexes, score);
-    return (await session.call('getSessionRankings')).map(
-      ({ player, rank, pointDifference }) => [rank, player.displayName, pointDifference],
-    );
+    return (await session.call('getSessionRankings')).map(({ player, rank, pointDifference }) => [
+      rank,
+      player.displayName,
+      pointDifference,
+    ]);
   }
 
   it('sort by wins, then point difference', async () => {
-    expect(await listRanks([[[0, 1], [21, 19]], [[0, 1], [21, 19]], [[2, 3], [21, 0]]])).toEqual([
+    expect(
+      await listRanks([
+        [
+          [0, 1],
+          [21, 19],
+        ],
+        [
+          [0, 1],
+          [21, 19],
+        ],
+        [
+          [2, 3],
+          [21, 0],
+        ],
+      ]),
+    ).toEqual([
       [1, 'Player 0', 4],
       [2, 'Player 2', 21],
       [3, 'Player 1', -4],
@@ -85,7 +102,16 @@ describe('rankings', () => {
   });
 
   it('give equal rows one rank and skip the next', async () => {
-    const rows = await listRanks([[[0, 1], [21, 19]], [[2, 3], [21, 19]]]);
+    const rows = await listRanks([
+      [
+        [0, 1],
+        [21, 19],
+      ],
+      [
+        [2, 3],
+        [21, 19],
+      ],
+    ]);
     expect(rows.map(([rank]) => rank)).toEqual([1, 1, 3, 3]);
   });
 });
@@ -94,7 +120,11 @@ describe('a season', () => {
   it("adds up the group's sessions", async () => {
     const session = await TestSession.create(server, { gameType: 'singles', players: 2 });
     const { group } = session;
-    const laterSession = await TestSession.create(server, { group, gameType: 'singles', players: 1 });
+    const laterSession = await TestSession.create(server, {
+      group,
+      gameType: 'singles',
+      players: 1,
+    });
     await laterSession.addAttendee(session.getPlayer(0));
     await session.recordGame([0, 1]);
     await laterSession.recordGame([1, 0]);

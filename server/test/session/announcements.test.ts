@@ -8,9 +8,15 @@ const server = await startTestServer();
 async function createAnnouncedSession(options: SessionOptions = {}) {
   const group = await TestGroup.create(server);
   const member = await group.addMember();
-  const session = await TestSession.create(server, { group, status: 'published', players: 0, ...options });
+  const session = await TestSession.create(server, {
+    group,
+    status: 'published',
+    players: 0,
+    ...options,
+  });
   server.clock.advance({ seconds: 1 });
-  const listTypes = async () => (await member.call('listAnnouncements')).items.map(({ type }) => type);
+  const listTypes = async () =>
+    (await member.call('listAnnouncements')).items.map(({ type }) => type);
   return { group, member, session, listTypes };
 }
 
@@ -23,14 +29,16 @@ describe('the inbox', () => {
     });
   });
 
-  it.each([{ venue: 'Small hall' }, { capacity: 12 }, { courts: [3] }, { targetPoints: 15 as const }])(
-    'receives the edit %j',
-    async (fields) => {
-      const { session, listTypes } = await createAnnouncedSession();
-      await session.update(fields);
-      expect(await listTypes()).toEqual(['changed', 'published']);
-    },
-  );
+  it.each([
+    { venue: 'Small hall' },
+    { capacity: 12 },
+    { courts: [3] },
+    { targetPoints: 15 as const },
+  ])('receives the edit %j', async (fields) => {
+    const { session, listTypes } = await createAnnouncedSession();
+    await session.update(fields);
+    expect(await listTypes()).toEqual(['changed', 'published']);
+  });
 
   it('receives a cancellation', async () => {
     const { session, listTypes } = await createAnnouncedSession();
@@ -68,7 +76,9 @@ describe('the inbox', () => {
     const { member, session } = await createAnnouncedSession();
     await member.connect();
     await session.update({ venue: 'Small hall' });
-    await expect.poll(() => member.listPayloads('announcement')).toEqual([{ sessionId: session.id }]);
+    await expect
+      .poll(() => member.listPayloads('announcement'))
+      .toEqual([{ sessionId: session.id }]);
   });
 });
 
@@ -86,11 +96,13 @@ describe('the push', () => {
       startsAt: '2030-02-05T10:00:00Z',
       endsAt: '2030-02-05T12:00:00Z',
     });
-    await expect.poll(() => server.pushSender.messages).toContainEqual({
-      userIds: [member.id],
-      title: 'Tuesday Shuttlers: new session',
-      body: 'Tue 5 Feb, 19:00 at Riverside Hall',
-    });
+    await expect
+      .poll(() => server.pushSender.messages)
+      .toContainEqual({
+        userIds: [member.id],
+        title: 'Tuesday Shuttlers: new session',
+        body: 'Tue 5 Feb, 19:00 at Riverside Hall',
+      });
   });
 
   it('loses no announcement when the sender fails', async () => {

@@ -83,7 +83,10 @@ describe('a leader', () => {
     const session = await TestSession.create(server);
     await session.startGame();
     const userId = session.getPlayer(0).id;
-    await expectError(session.call('checkIn', { userId, body: { checkedIn: false } }), 'PLAYER_ON_COURT');
+    await expectError(
+      session.call('checkIn', { userId, body: { checkedIn: false } }),
+      'PLAYER_ON_COURT',
+    );
     await expectError(session.call('leaveSession', { userId }), 'PLAYER_ON_COURT');
   });
 

@@ -110,12 +110,15 @@ describe('closing', () => {
   it.each([
     { gamesOnCourt: 'finish', status: 'finished', rating: 1512 },
     { gamesOnCourt: 'void', status: 'void', rating: 1500 },
-  ])('with gamesOnCourt=$gamesOnCourt leaves the game $status', async ({ gamesOnCourt, status, rating }) => {
-    const { session, game } = await createSessionWithScore();
-    await session.call('closeSession', { body: { gamesOnCourt } });
-    expect((await session.getGame(game.id)).status).toBe(status);
-    expect((await session.getPlayer(0).call('getUser')).rating).toBe(rating);
-  });
+  ])(
+    'with gamesOnCourt=$gamesOnCourt leaves the game $status',
+    async ({ gamesOnCourt, status, rating }) => {
+      const { session, game } = await createSessionWithScore();
+      await session.call('closeSession', { body: { gamesOnCourt } });
+      expect((await session.getGame(game.id)).status).toBe(status);
+      expect((await session.getPlayer(0).call('getUser')).rating).toBe(rating);
+    },
+  );
 
   it('makes the session read-only', async () => {
     const session = await TestSession.create(server);

@@ -38,7 +38,10 @@ describe('a weekly session', () => {
   it('publishes one occurrence when two processes start it at once', async () => {
     const session = await createWeeklySession({ status: 'published' });
     clock.set(session.form.startsAt);
-    await Promise.all([transitionDueSessions(server.context), transitionDueSessions(server.context)]);
+    await Promise.all([
+      transitionDueSessions(server.context),
+      transitionDueSessions(server.context),
+    ]);
     expect(await listPublishedSessions(session)).toHaveLength(1);
   });
 
@@ -57,7 +60,9 @@ describe('a weekly session', () => {
   it('passes on a selectionMode that is chosen on the board', async () => {
     const session = await createWeeklySession();
     await session.call('updateBoardSettings', { body: { selectionMode: 'minimizeRepeats' } });
-    expect(await listPublishedSessions(session)).toMatchObject([{ selectionMode: 'minimizeRepeats' }]);
+    expect(await listPublishedSessions(session)).toMatchObject([
+      { selectionMode: 'minimizeRepeats' },
+    ]);
   });
 
   it('skips the weeks that passed during downtime', async () => {

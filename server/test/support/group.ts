@@ -43,6 +43,12 @@ export class TestGroup {
     return this.addMember({ displayName: 'Co-leader' }, 'coleader');
   }
 
+  /** `seasonIndex` counts back from the current season. */
+  async getSeasonRankings(seasonIndex = 0) {
+    const seasons = await this.call('listSeasons');
+    return this.call('getSeasonRankings', { seasonId: seasons[seasonIndex]?.id });
+  }
+
   createGuest(displayName = 'Guest') {
     return this.call('createGuest', { body: { displayName, gender: 'F', grade: 'B' } });
   }

@@ -7,7 +7,8 @@ import { gameRatings, games, users } from '../../src/db/schema.js';
 export async function expectRatingsToEqualReplay(database: Database): Promise<void> {
   const ratings = new Map<string, number>();
   const getRating = (userId: string) => ratings.get(userId) ?? 1500;
-  const getMean = (side: string[]) => side.reduce((sum, id) => sum + getRating(id), 0) / side.length;
+  const getMean = (side: string[]) =>
+    side.reduce((sum, id) => sum + getRating(id), 0) / side.length;
 
   const rows = await database
     .select({ game: games, storedDelta: gameRatings.ratingDeltaA })
@@ -17,7 +18,8 @@ export async function expectRatingsToEqualReplay(database: Database): Promise<vo
     .orderBy(asc(games.finishedAt), asc(games.id));
   for (const { game, storedDelta } of rows) {
     const expectedScore = 1 / (1 + 10 ** ((getMean(game.sideB) - getMean(game.sideA)) / 400));
-    const delta = game.scoreA === game.scoreB ? 0 : 24 * (Number(game.scoreA > game.scoreB) - expectedScore);
+    const delta =
+      game.scoreA === game.scoreB ? 0 : 24 * (Number(game.scoreA > game.scoreB) - expectedScore);
     expect(storedDelta).toBeCloseTo(delta, 8);
     for (const id of game.sideA) ratings.set(id, getRating(id) + delta);
     for (const id of game.sideB) ratings.set(id, getRating(id) - delta);

@@ -131,6 +131,10 @@ export class TestSession {
     return this.call('updateSession', { body: { ...this.form, ...fields } });
   }
 
+  close() {
+    return this.call('closeSession', { body: { gamesOnCourt: 'void' } });
+  }
+
   getPlayer(index: number): TestUser {
     return requireDefined(this.players[index]);
   }
@@ -191,6 +195,10 @@ export class TestSession {
     return (await this.assign(court, { mode: 'lineUp', ...this.getLineUp(indexes) })).game;
   }
 
+  prepareGame(indexes?: number[]) {
+    return this.call('prepareGame', { body: { mode: 'lineUp', ...this.getLineUp(indexes) } });
+  }
+
   async move(playerIndex: number, target: MoveTarget, client: TestClient = this.leader) {
     const userId = this.getPlayer(playerIndex).id;
     return client.emit('move', createMoveRequest(await this.getSnapshot(), userId, target));
@@ -222,6 +230,12 @@ export class TestSession {
     const game = await this.finish(await this.startGame(indexes), score);
     this.group.server.clock.advance({ seconds: 1 });
     return game;
+  }
+
+  /** Adds a result without a court, then advances the clock by a second. */
+  async recordGame(indexes?: number[], [scoreA, scoreB]: Score = [21, 15]): Promise<void> {
+    await this.call('recordGame', { body: { ...this.getLineUp(indexes), scoreA, scoreB } });
+    this.group.server.clock.advance({ seconds: 1 });
   }
 
   /** Calls an operation whose body carries the version of `game`. */

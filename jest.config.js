@@ -10,7 +10,8 @@ function createProject(platform) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    // d3 publishes ES modules only.
+    // d3 publishes ES modules only, as .mjs files.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       untransformedPackages.replace('(?!(', '(?!(d3-|internmap|'),
       ...otherIgnorePatterns,

@@ -63,7 +63,9 @@ async function stubLongHistory(page: Page) {
     }),
   );
   await page.route('**/me/analysis', (route) => route.fulfill({ json: analysis }));
-  await page.route('**/me/games?*', (route) => route.fulfill({ json: { items, nextOffset: null } }));
+  await page.route('**/me/games?*', (route) =>
+    route.fulfill({ json: { items, nextOffset: null } }),
+  );
 }
 
 test('analysis and premium', async ({ createUser, openDevice, server }) => {

@@ -6,10 +6,13 @@ import { clearAccountStorage } from '@/services/storage';
 import { forgetAccount, signOut } from '@/store/auth';
 import { feedbackQueueStore } from '@/store/feedbackQueueStore';
 import { confirmAction, showToast } from '@/store/overlays';
+import { scoreQueueStore } from '@/store/scoreQueueStore';
 
 function describeUnsentWork(): string[] {
+  const scoreCount = scoreQueueStore.getValue().length;
   const messageCount = feedbackQueueStore.getValue().length;
   return [
+    scoreCount > 0 && i18n.t('settings.signOut.unsentScores', { count: scoreCount }),
     messageCount > 0 && i18n.t('settings.signOut.unsentMessages', { count: messageCount }),
   ].filter((sentence) => sentence !== false);
 }

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressControl } from '@test/pressControl';
 import { renderRoute } from '@test/renderRoute';
 import { respondWithError } from '@test/stubApi';
 
@@ -22,7 +23,7 @@ function renderContact() {
 
 async function sendMessage(message: string) {
   fireEvent.changeText(await screen.findByLabelText('Message'), message);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send message' })));
+  await pressControl('Send message');
 }
 
 async function renderRefusedMessage() {

@@ -1,18 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '@test/buildUser';
 import { createFakeBilling, createFakeEntitlement } from '@test/fakeBilling';
+import { pressControl } from '@test/pressControl';
 import { renderRoute } from '@test/renderRoute';
 import { failWithNetworkError, respondWithError } from '@test/stubApi';
 
 const PREMIUM_UNTIL = '2099-06-15T12:00:00.000Z';
 const premiumUser = buildUser({ isPremium: true, premiumUntil: PREMIUM_UNTIL });
 const entitlement = createFakeEntitlement(new Date(PREMIUM_UNTIL));
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('an active subscription shows its end date and no purchase button', async () => {
   await renderRoute('/premium', { user: premiumUser });
@@ -35,7 +32,7 @@ test('a purchase becomes active once the server accepts its receipt', async () =
     api: { 'POST /me/receipts': premiumUser },
   });
 
-  await pressButton('Get Premium');
+  await pressControl('Get Premium');
 
   expect(await screen.findByText('You have Premium')).toBeOnTheScreen();
   expect(api.getBodies('POST /me/receipts')).toEqual([await billing.getEntitlement()]);
@@ -49,7 +46,7 @@ test.each([
 ] as const)('explains a purchase with status=$purchaseStatus', async (testCase) => {
   await renderRoute('/premium', { billing: createFakeBilling(testCase) });
 
-  await pressButton('Get Premium');
+  await pressControl('Get Premium');
 
   expect(await screen.findByText(testCase.message)).toBeOnTheScreen();
 });
@@ -60,7 +57,7 @@ test('a refused receipt grants nothing', async () => {
     api: { 'POST /me/receipts': respondWithError(409, 'RECEIPT_IN_USE') },
   });
 
-  await pressButton('Get Premium');
+  await pressControl('Get Premium');
 
   expect(await screen.findByText(/belongs to another account/)).toBeOnTheScreen();
   expect(screen.queryByText('You have Premium')).toBeNull();
@@ -71,7 +68,7 @@ test('a purchase that the server missed completes without user action', async ()
     billing: createFakeBilling(),
     api: { 'POST /me/receipts': failWithNetworkError },
   });
-  await pressButton('Get Premium');
+  await pressControl('Get Premium');
   await screen.findByText(/Your purchase is safe/);
 
   api.stubs['POST /me/receipts'] = premiumUser;
@@ -102,7 +99,7 @@ test('restoring without a store subscription rereads the server', async () => {
   const { api } = await renderRoute('/premium');
   api.stubs['GET /me'] = premiumUser;
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText('Premium is active on this account')).toBeOnTheScreen();
 });
@@ -110,7 +107,7 @@ test('restoring without a store subscription rereads the server', async () => {
 test('restoring says so when there is no subscription', async () => {
   await renderRoute('/premium');
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText(/No active subscription/)).toBeOnTheScreen();
 });

@@ -1,19 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
 
 import { enqueueFeedback } from '@/store/feedbackQueueStore';
+import { scoreQueueStore } from '@/store/scoreQueueStore';
 import { buildPlayer, buildUser } from '@test/buildUser';
+import { pressControl } from '@test/pressControl';
 import { renderRoute } from '@test/renderRoute';
 import { failWithNetworkError, type ApiStubs } from '@test/stubApi';
 
 const DRAFT = { category: 'bug', message: 'The timer stopped' } as const;
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('notifications', () => {
   async function denyPermission(canAskAgain: boolean) {
@@ -28,7 +25,9 @@ describe('notifications', () => {
 
     fireEvent.press(await screen.findByRole('switch', { name: 'Your turn' }));
 
-    await waitFor(() => expect(screen.getByRole('switch', { name: 'Your turn' })).not.toBeChecked());
+    await waitFor(() =>
+      expect(screen.getByRole('switch', { name: 'Your turn' })).not.toBeChecked(),
+    );
     expect(api.getBodies('PUT /me/notification-settings')).toEqual([
       { isSessionPushEnabled: true, isTurnPushEnabled: false },
     ]);
@@ -49,16 +48,16 @@ describe('notifications', () => {
     await denyPermission(false);
     await renderRoute('/settings');
 
-    await pressButton('Open phone settings');
+    await pressControl('Open phone settings');
 
-    expect(openSettings).toHaveBeenCalled();
+    expect(Linking.openSettings).toHaveBeenCalled();
   });
 
   test('granting the permission removes the hint', async () => {
     await denyPermission(true);
     await renderRoute('/settings');
 
-    await pressButton('Allow notifications');
+    await pressControl('Allow notifications');
 
     expect(requestPermissionsAsync).toHaveBeenCalled();
     await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
@@ -68,12 +67,12 @@ describe('notifications', () => {
 describe('profile', () => {
   test('a saved name shows in Settings', async () => {
     const { api } = await renderRoute('/settings');
-    await pressButton(/elena@example.com/);
+    await pressControl(/elena@example.com/);
     const renamedUser = buildUser({ displayName: 'Lena' });
     Object.assign(api.stubs, { 'PUT /me/profile': renamedUser, 'GET /me': renamedUser });
 
     fireEvent.changeText(screen.getByLabelText('Display name'), 'Lena');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Lena')).toBeOnTheScreen();
     expect(api.getBodies('PUT /me/profile')).toEqual([
@@ -85,7 +84,7 @@ describe('profile', () => {
     await renderRoute('/profile', { api: { 'PUT /me/profile': failWithNetworkError } });
 
     fireEvent.changeText(screen.getByLabelText('Display name'), 'Lena');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Lena');
@@ -102,16 +101,37 @@ describe('sign-out', () => {
   test('warns about an unsent message', async () => {
     await renderWithUnsentMessage();
 
-    await pressButton('Sign out');
+    await pressControl('Sign out');
 
     expect(await screen.findByText(/1 message hasn’t been sent/)).toBeOnTheScreen();
   });
 
+  test('warns about an unsent score', async () => {
+    await renderRoute('/settings');
+    await act(() =>
+      scoreQueueStore.update(() => [
+        {
+          id: 'entry-1',
+          type: 'score',
+          sessionId: 'session-1',
+          gameId: 'game-1',
+          previousScore: { scoreA: 0, scoreB: 0 },
+          nextScore: { scoreA: 1, scoreB: 0 },
+          sentVersion: null,
+        },
+      ]),
+    );
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/1 score change hasn’t been sent/)).toBeOnTheScreen();
+  });
+
   test('returns to sign-in once confirmed', async () => {
     const { getPathname } = await renderWithUnsentMessage();
-    await pressButton('Sign out');
+    await pressControl('Sign out');
 
-    await pressButton('Sign out anyway');
+    await pressControl('Sign out anyway');
 
     await waitFor(() => expect(getPathname()).toBe('/sign-in'));
   });
@@ -152,7 +172,7 @@ describe('account deletion', () => {
     await act(() => enqueueFeedback(DRAFT));
     await typeConfirmation('delete ');
 
-    await pressButton('Delete my account');
+    await pressControl('Delete my account');
 
     await waitFor(() => expect(getPathname()).toBe('/sign-in'));
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
@@ -162,7 +182,7 @@ describe('account deletion', () => {
     const { getPathname } = await renderDeletion({ 'DELETE /me': failWithNetworkError });
     await typeConfirmation('DELETE');
 
-    await pressButton('Delete my account');
+    await pressControl('Delete my account');
 
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
     expect(getPathname()).toBe('/delete-account');

@@ -12,6 +12,9 @@ import { StatTiles } from './StatTiles';
 import { TrendChart } from './TrendChart';
 import { UpgradePrompt } from './UpgradePrompt';
 
+/** The number of games behind each win rate in the server's timeline. */
+const WIN_RATE_WINDOW_GAMES = 20;
+
 const formatRating = (rating: number) => rating.toFixed(0);
 
 /** The analysis of a user with at least one game. */
@@ -25,6 +28,13 @@ export function AnalysisReport({ analysis }: { analysis: Schemas['Analysis'] }) 
       <StatTiles analysis={analysis} />
       <TrendChart
         title={t('analysis.winRateChart.title')}
+        headline={
+          analysis.gameCount > WIN_RATE_WINDOW_GAMES && (
+            <Text variant="caption" color="textSecondary">
+              {t('analysis.winRateChart.window', { count: WIN_RATE_WINDOW_GAMES })}
+            </Text>
+          )
+        }
         points={timeline.flatMap(({ finishedAt, winRate }) =>
           winRate === null ? [] : { date: finishedAt, value: winRate },
         )}

@@ -54,10 +54,17 @@ interface ChartLabelProps {
   /** Defaults to the line below the x axis. */
   y?: number;
   anchor: 'start' | 'middle' | 'end';
+  fontSize?: number;
   children: string;
 }
 
-export function ChartLabel({ x, y = CHART_HEIGHT - 4, anchor, children }: ChartLabelProps) {
+export function ChartLabel({
+  x,
+  y = CHART_HEIGHT - 4,
+  anchor,
+  fontSize = 12,
+  children,
+}: ChartLabelProps) {
   const { colors } = useTheme();
   return (
     <SvgText
@@ -65,7 +72,7 @@ export function ChartLabel({ x, y = CHART_HEIGHT - 4, anchor, children }: ChartL
       y={y}
       textAnchor={anchor}
       fontFamily={fonts.regular}
-      fontSize={12}
+      fontSize={fontSize}
       fill={colors.textSecondary}
     >
       {children}

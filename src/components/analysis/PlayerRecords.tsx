@@ -86,7 +86,7 @@ export function PlayerRecords({ analysis }: { analysis: Schemas['Analysis'] }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  bar: { flexGrow: 1, flexBasis: 40 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  bar: { flexGrow: 1.5, flexBasis: 44 },
   toggle: { marginVertical: -spacing.md },
 });

@@ -40,7 +40,9 @@ export function SessionChart({ sessions }: { sessions: SessionRecord[] }) {
           <LegendItem color={colors.chartBar} label={t('analysis.outcomes.won')} />
           <LegendItem color={colors.borderStrong} label={t('analysis.sessionChart.played')} />
           <Text variant="caption" color="textSecondary" align="right" style={styles.mean}>
-            {t('analysis.sessionChart.mean', { mean: (gameCount / sessions.length).toFixed(1) })}
+            {t('analysis.sessionChart.mean', {
+              mean: Math.round((10 * gameCount) / sessions.length) / 10,
+            })}
           </Text>
         </Row>
       }
@@ -104,6 +106,7 @@ function Bars({ sessions, width }: { sessions: SessionRecord[]; width: number })
             x={bandWidth / 2}
             y={PLOT_BOTTOM - heightScale(gameCount) - 5}
             anchor="middle"
+            fontSize={Math.min(12, bandWidth * 0.75)}
           >
             {String(gameCount)}
           </ChartLabel>

@@ -6,18 +6,25 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 import { formatPair, formatPercent, formatSigned } from '@/utils/numbers';
 
+/** A longer record, such as "140–120", sets all three values in a smaller size. */
+const MAX_LARGE_VALUE_LENGTH = 5;
+
 export function StatTiles({ analysis }: { analysis: Schemas['Analysis'] }) {
   const { t } = useTranslation();
   const { winRate, wins, losses, meanMargin } = analysis;
   const noValue = t('analysis.noValue');
+  const record = formatPair(wins, losses);
+  const isCompact = record.length > MAX_LARGE_VALUE_LENGTH;
   return (
     <View style={styles.row}>
       <StatTile
+        isCompact={isCompact}
         label={t('analysis.winRate')}
         value={winRate === null ? noValue : formatPercent(winRate)}
       />
-      <StatTile label={t('analysis.record')} value={formatPair(wins, losses)} />
+      <StatTile isCompact={isCompact} label={t('analysis.record')} value={record} />
       <StatTile
+        isCompact={isCompact}
         label={t('analysis.meanMargin')}
         value={meanMargin === null ? noValue : formatSigned(meanMargin, 1)}
       />
@@ -25,7 +32,13 @@ export function StatTiles({ analysis }: { analysis: Schemas['Analysis'] }) {
   );
 }
 
-function StatTile({ label, value }: { label: string; value: string }) {
+interface StatTileProps {
+  label: string;
+  value: string;
+  isCompact: boolean;
+}
+
+function StatTile({ label, value, isCompact }: StatTileProps) {
   const { t } = useTranslation();
   return (
     <Card
@@ -35,7 +48,9 @@ function StatTile({ label, value }: { label: string; value: string }) {
       isPadded={false}
       style={styles.tile}
     >
-      <Text variant="title">{value}</Text>
+      <Text variant="title" style={isCompact && styles.compactValue}>
+        {value}
+      </Text>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -46,5 +61,6 @@ function StatTile({ label, value }: { label: string; value: string }) {
 const styles = StyleSheet.create({
   // A tile grows with a long value such as "1040–960", and the row wraps at large text sizes.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '26%', padding: spacing.md },
+  tile: { flexGrow: 1, minWidth: '28%', padding: spacing.md, paddingRight: spacing.sm },
+  compactValue: { fontSize: 16 },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Line, Path } from 'react-native-svg';
 
+import { Text } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 import { formatPastDate } from '@/utils/dates';
 
@@ -47,7 +48,18 @@ export function TrendChart({ title, headline, points, getTicks, formatValue }: T
   });
 
   return (
-    <ChartCard title={title} headline={headline} summary={summary}>
+    <ChartCard
+      title={title}
+      headline={headline}
+      summary={summary}
+      footer={
+        points.length === 1 && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('analysis.singlePointHint')}
+          </Text>
+        )
+      }
+    >
       {(width) => {
         const plotRight = width - MARKER_RADIUS - 1;
         // A domain of one index maps to the middle of the range.

@@ -7,7 +7,8 @@ import { createStyles, useTheme } from '@/hooks/useTheme';
 import type { User } from '@/services/api/types';
 import { describePremium } from '@/utils/premium';
 
-const TREND_PATH = 'M0 74C26 74 34 56 60 56S92 68 116 62S150 34 178 36S214 50 238 40S282 12 306 12';
+const TREND_PATH =
+  'M0 76C26 76 34 60 60 60S92 72 116 66S150 42 178 44S214 56 238 46S280 24 300 20S328 12 340 8';
 
 export function PremiumHero({ user }: { user: User }) {
   const styles = useStyles();
@@ -27,10 +28,10 @@ export function PremiumHero({ user }: { user: User }) {
       </View>
       <View aria-hidden style={styles.artwork}>
         <Svg width="100%" height="100%" viewBox="0 0 340 88">
-          <Path d={`${TREND_PATH}H340V88H0Z`} fill={colors.premium} fillOpacity={0.12} />
+          <Path d={`${TREND_PATH}V88H0Z`} fill={colors.premium} fillOpacity={0.12} />
           <Path d={TREND_PATH} fill="none" stroke={colors.premium} strokeWidth={3} />
-          <Circle cx={306} cy={12} r={11} fill={colors.premium} fillOpacity={0.2} />
-          <Circle cx={306} cy={12} r={5.5} fill={colors.premium} />
+          <Circle cx={300} cy={20} r={11} fill={colors.premium} fillOpacity={0.2} />
+          <Circle cx={300} cy={20} r={5.5} fill={colors.premium} />
         </Svg>
       </View>
     </Card>

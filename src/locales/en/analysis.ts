@@ -10,7 +10,9 @@ export const analysis = {
   tileLabel: '{{label}}: {{value}}',
   winRateChart: {
     title: 'Win rate over time',
+    window: '{{count}}-game average',
   },
+  singlePointHint: 'Your next game starts the line.',
   ratingChart: { title: 'Rating over time' },
   trendSummary_one: '{{title}}: {{last}} on {{lastDate}}.',
   trendSummary_other:

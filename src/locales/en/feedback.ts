@@ -1,6 +1,6 @@
 export const feedback = {
   title: 'Contact us',
-  introduction: 'Have an idea, or found something broken? Tell us about it.',
+  introduction: 'Got an idea, or found a bug? Tell us.',
   category: 'Category',
   categories: { suggestion: 'Suggestion', bug: 'Bug', other: 'Other' },
   message: 'Message',

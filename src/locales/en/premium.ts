@@ -4,7 +4,7 @@ export const premium = {
     title: 'Your whole story on court',
     message:
       'The free plan analyses your last 10 games. Premium analyses every game you’ve played.',
-    summary: 'Analyse every game you’ve played',
+    summary: 'Analyse every game',
   },
   active: {
     title: 'You have Premium',
@@ -22,7 +22,7 @@ export const premium = {
     trends: { title: 'Long-term trends', description: 'Your win rate and rating across seasons' },
     records: {
       title: 'Full head-to-heads',
-      description: 'Who you win with, and who has your number',
+      description: 'Your record with and against everyone',
     },
   },
   alwaysFree: 'Groups, sessions, the live board and rankings are always free.',

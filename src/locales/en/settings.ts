@@ -8,8 +8,8 @@ export const settings = {
   },
   notifications: {
     title: 'Notifications',
-    sessions: 'Session announcements',
-    sessionsHint: 'New, changed and cancelled sessions',
+    sessions: 'Session news',
+    sessionsHint: 'New, changed or cancelled',
     turns: 'Your turn',
     turnsHint: 'When it’s time to go to a court',
     denied: 'Notifications are off for Shuttleboard. Announcements appear only in your inbox.',

@@ -15,7 +15,9 @@ export interface BoardDiff {
 
 function listChangedRows<Row>(previous: Record<string, Row>, next: Record<string, Row>): Row[] {
   if (previous === next) return [];
-  return Object.entries(next).flatMap(([id, row]) => (row === previous[id] ? [] : [row]));
+  return Object.keys(next)
+    .filter((id) => next[id] !== previous[id])
+    .flatMap((id) => next[id] ?? []);
 }
 
 function listDeletedIds(

@@ -22,7 +22,6 @@ function selectPlayerRecords(database: Queryable, condition: SQL | undefined) {
       ratingChange: sql<number>`sum(${gameRatings.ratingDeltaA} * slot.sign)`.as('rating_change'),
     })
     .from(games)
-    .innerJoin(sessions, eq(sessions.id, games.sessionId))
     .innerJoin(gameRatings, eq(gameRatings.gameId, games.id))
     .innerJoinLateral(
       sql`(values (${games.sideA}[1], 1), (${games.sideA}[2], 1), (${games.sideB}[1], -1), (${games.sideB}[2], -1)) as slot(user_id, sign)`,
@@ -88,8 +87,13 @@ export async function getSeasonRankings(
     .from(seasons)
     .where(and(eq(seasons.id, seasonId), eq(seasons.groupId, groupId)));
   const { startedAt, endedAt } = requireFound(row, `seasonId=${seasonId}`);
+  const sessionIds = database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.groupId, groupId));
   const isInSeason = and(
-    eq(sessions.groupId, groupId),
+    // With a join instead of the array, PostgreSQL scans the games of every group.
+    sql`${games.sessionId} = any(array${sessionIds})`,
     gte(games.finishedAt, startedAt),
     endedAt ? lt(games.finishedAt, endedAt) : undefined,
   );

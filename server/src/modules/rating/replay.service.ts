@@ -1,66 +1,84 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { AdvisoryLock } from '../../db/advisoryLocks.js';
 import { getOnlyRow, type Queryable } from '../../db/database.js';
-import { gameRatings, games, playerGames, type GameRow } from '../../db/schema.js';
+import { gameRatings, type GameRow } from '../../db/schema.js';
 import type { BoardDiff } from '../board/board.diff.js';
 import { getPlayerIds } from '../rotation/lineUp.js';
-import { applyRatingDelta, computeRatingDeltaA, INITIAL_RATING } from './elo.js';
+import { applyRatingDelta, computeRatingDeltaA, INITIAL_RATING, type RatedGame } from './elo.js';
 import { saveUserRatings } from './rating.service.js';
 
 type GameRating = typeof gameRatings.$inferSelect;
+type LaterGame = Pick<GameRow, keyof RatedGame> & Omit<GameRating, 'ratingDeltaA'>;
 
-function selectLaterGames(database: Queryable, userIds: string[], finishedAt: Date) {
-  const gameIds = database
-    .select({ id: playerGames.gameId })
-    .from(playerGames)
-    .where(
-      and(
-        sql`${playerGames.userId} = any(${sql.param(userIds)}::uuid[])`,
-        gt(playerGames.finishedAt, finishedAt),
-      ),
-    );
-  return database
-    .select({
-      id: games.id,
-      sideA: games.sideA,
-      sideB: games.sideB,
-      scoreA: games.scoreA,
-      scoreB: games.scoreB,
-      finishedAt: games.finishedAt,
-      ratingsBefore: gameRatings.ratingsBefore,
-    })
-    .from(games)
-    .innerJoin(gameRatings, eq(gameRatings.gameId, games.id))
-    .where(inArray(games.id, gameIds));
+/** Small enough that one batch does not delay the live boards of this process. */
+const REPLAY_BATCH_SIZE = 500;
+
+function matchLaterGames(userIds: string[], finishedAt: Date) {
+  return sql`games.id in (
+    select game_id from player_games
+    where user_id = any(${sql.param(userIds)}::uuid[]) and finished_at > ${finishedAt})`;
 }
 
-/** Later games that are linked to `userIds` through any chain of shared players, oldest first. */
-async function listLinkedGames(database: Queryable, userIds: string[], finishedAt: Date) {
-  const gamesById = new Map<string, Awaited<ReturnType<typeof selectLaterGames>>[number]>();
-  const visitedUserIds = new Set(userIds);
+/** `userIds`, and all users whom a chain of later games links to them. */
+async function listLinkedUserIds(database: Queryable, userIds: string[], finishedAt: Date) {
+  const linkedUserIds = new Set(userIds);
   let unvisitedUserIds = userIds;
   while (unvisitedUserIds.length > 0) {
-    const laterGames = await selectLaterGames(database, unvisitedUserIds, finishedAt);
-    for (const game of laterGames) gamesById.set(game.id, game);
-    unvisitedUserIds = [...new Set(laterGames.flatMap(getPlayerIds))].filter(
-      (userId) => !visitedUserIds.has(userId),
-    );
-    for (const userId of unvisitedUserIds) visitedUserIds.add(userId);
+    const { rows } = await database.execute<{ id: string }>(sql`
+      select distinct unnest(side_a || side_b) as id
+      from games where ${matchLaterGames(unvisitedUserIds, finishedAt)}`);
+    unvisitedUserIds = rows.map(({ id }) => id).filter((id) => !linkedUserIds.has(id));
+    for (const userId of unvisitedUserIds) linkedUserIds.add(userId);
   }
-  // Games with equal finishedAt share no player, so their order does not matter.
-  return [...gamesById.values()].sort((a, b) => Number(a.finishedAt) - Number(b.finishedAt));
+  return [...linkedUserIds];
+}
+
+/** Yields the later games of `userIds` in batches, oldest first. */
+async function* readLaterGames(database: Queryable, userIds: string[], finishedAt: Date) {
+  // Games with equal finished_at share no player, so their order does not matter.
+  // The driver parses JSON several times faster than PostgreSQL's array syntax.
+  await database.execute(sql`
+    declare later_games no scroll cursor for
+    select game_id as "gameId", to_json(ratings_before) as "ratingsBefore",
+      to_json(side_a) as "sideA", to_json(side_b) as "sideB",
+      score_a as "scoreA", score_b as "scoreB"
+    from games join game_ratings on game_ratings.game_id = games.id
+    where ${matchLaterGames(userIds, finishedAt)}
+    order by finished_at`);
+  for (;;) {
+    const { rows } = await database.execute<LaterGame>(
+      `fetch ${REPLAY_BATCH_SIZE} from later_games`,
+    );
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await database.execute('close later_games');
+}
+
+/** Recomputes each of `laterGames` that has a player in `changedRatings`, and updates that map. */
+function recomputeGames(
+  laterGames: LaterGame[],
+  changedRatings: Map<string, number>,
+): GameRating[] {
+  return laterGames.flatMap((game) => {
+    const userIds = getPlayerIds(game);
+    if (!userIds.some((userId) => changedRatings.has(userId))) return [];
+    const ratingsBefore = userIds.map(
+      (userId, index) => changedRatings.get(userId) ?? game.ratingsBefore[index] ?? INITIAL_RATING,
+    );
+    const ratingDeltaA = computeRatingDeltaA(game, ratingsBefore);
+    applyRatingDelta(changedRatings, game, ratingsBefore, ratingDeltaA);
+    return [{ gameId: game.gameId, ratingsBefore, ratingDeltaA }];
+  });
 }
 
 async function saveGameRatings(database: Queryable, rows: GameRating[]): Promise<void> {
   await database.execute(sql`
     update game_ratings
-    set ratings_before = changed.ratings_before::float8[], rating_delta_a = changed.rating_delta_a
-    from unnest(
-      ${sql.param(rows.map(({ gameId }) => gameId))}::uuid[],
-      ${sql.param(rows.map(({ ratingsBefore }) => `{${ratingsBefore.join()}}`))}::text[],
-      ${sql.param(rows.map(({ ratingDeltaA }) => ratingDeltaA))}::float8[]
-    ) as changed(game_id, ratings_before, rating_delta_a)
-    where game_ratings.game_id = changed.game_id`);
+    set ratings_before = changed."ratingsBefore", rating_delta_a = changed."ratingDeltaA"
+    from json_to_recordset(${JSON.stringify(rows)})
+      as changed("gameId" uuid, "ratingsBefore" float8[], "ratingDeltaA" float8)
+    where game_id = changed."gameId"`);
 }
 
 /** Recomputes `game`, then each later game that has a player whose rating has changed. */
@@ -77,19 +95,10 @@ async function replayFromGame(database: Queryable, game: GameRow, finishedAt: Da
 
   const changedRatings = new Map<string, number>();
   applyRatingDelta(changedRatings, game, ratingsBefore, ratingDeltaA);
-  const changedRows: GameRating[] = [];
-  for (const laterGame of await listLinkedGames(database, getPlayerIds(game), finishedAt)) {
-    const userIds = getPlayerIds(laterGame);
-    if (!userIds.some((userId) => changedRatings.has(userId))) continue;
-    const ratings = userIds.map(
-      (userId, index) =>
-        changedRatings.get(userId) ?? laterGame.ratingsBefore[index] ?? INITIAL_RATING,
-    );
-    const delta = computeRatingDeltaA(laterGame, ratings);
-    applyRatingDelta(changedRatings, laterGame, ratings, delta);
-    changedRows.push({ gameId: laterGame.id, ratingsBefore: ratings, ratingDeltaA: delta });
+  const linkedUserIds = await listLinkedUserIds(database, getPlayerIds(game), finishedAt);
+  for await (const laterGames of readLaterGames(database, linkedUserIds, finishedAt)) {
+    await saveGameRatings(database, recomputeGames(laterGames, changedRatings));
   }
-  await saveGameRatings(database, changedRows);
   await saveUserRatings(database, changedRatings);
 }
 

@@ -45,7 +45,7 @@ export async function createApp(dependencies: Dependencies, options: AppOptions 
   const context: Context = {
     ...dependencies,
     logger: app.log,
-    realtime: createRealtime(socketServer),
+    realtime: createRealtime(socketServer, options.redis),
     rateLimiters: createRateLimiters(
       { ...DEFAULT_RATE_LIMITS, ...options.rateLimits },
       options.redis,

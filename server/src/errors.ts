@@ -106,6 +106,16 @@ export class StaleVersionError extends ApiError {
   }
 }
 
+export class NotReadyError extends ApiError {
+  constructor() {
+    super('INTERNAL_ERROR', 'the database at DATABASE_URL is unreachable');
+  }
+
+  override get httpStatus(): number {
+    return 503;
+  }
+}
+
 export function requireFound<Value>(value: Value | null | undefined, description: string): Value {
   if (value === undefined || value === null) {
     throw new ApiError('NOT_FOUND', `${description} does not exist`);

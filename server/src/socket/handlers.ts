@@ -17,14 +17,12 @@ import {
   getSessionRoom,
   getTokenRoom,
   getUserRoom,
+  listSessionIds,
   type ClientSocket,
   type SocketServer,
 } from './realtime.js';
 import { convertSocketError, registerRequestHandler } from './requestHandler.js';
 import type { SyncResult, WriteResult } from './socket.schema.js';
-
-/** The socket's own room, its user's room and its token's room. */
-const NON_SESSION_ROOM_COUNT = 3;
 
 async function authenticateSocket(
   context: Context,
@@ -47,7 +45,7 @@ async function joinBoard(context: Context, socket: ClientSocket, sessionId: stri
   await requireSessionRole(context.database, sessionId, userId, 'member');
   if (!socket.connected) throw new ApiError('UNAUTHENTICATED', 'socket is disconnected');
   if (!socket.rooms.has(room))
-    assertBelowLimit('BOARD_LIMIT_REACHED', socket.rooms.size - NON_SESSION_ROOM_COUNT);
+    assertBelowLimit('BOARD_LIMIT_REACHED', listSessionIds(socket).length);
   await socket.join(room);
   try {
     return await getSnapshot(context, userId, sessionId);

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { describeError, NotReadyError } from '../../errors.js';
 import type { Router } from '../../plugins/router.js';
 import { emptyResponse, respondEmpty } from '../common.schema.js';
 
@@ -15,6 +16,13 @@ export function registerHealthRoutes(router: Router, context: Context): void {
   router.get(
     '/ready',
     { ...probeOptions, schema: { operationId: 'getReadiness', response: emptyResponse } },
-    () => respondEmpty(context.database.execute(sql`select 1`)),
+    async (request) => {
+      try {
+        return await respondEmpty(context.database.execute(sql`select 1`));
+      } catch (error) {
+        request.log.error(describeError(error), 'Readiness check failed');
+        throw new NotReadyError();
+      }
+    },
   );
 }

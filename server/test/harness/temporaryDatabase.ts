@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/localDatabase.js';
+import { createDatabase } from '../../src/db/database.js';
+
+export type TemporaryDatabase = Awaited<ReturnType<typeof createTemporaryDatabase>>;
+
+/** Creates an empty database. The first server process that uses it applies the migrations. */
+export async function createTemporaryDatabase() {
+  const name = `shuttleboard_process_${randomUUID().slice(0, 8)}`;
+  const url = getDatabaseUrl(name);
+  await createDatabaseIfMissing(url);
+  const database = createDatabase(url);
+  return {
+    name,
+    url,
+    database,
+    async drop() {
+      await database.$client.end();
+      await dropDatabase(url);
+    },
+  };
+}

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { queryClient } from '@/services/queryClient';
-import { queryKeys } from '@/services/queryKeys';
 import { useAuthStore } from '@/store/auth';
 import type { Board, Game } from '@/store/board/boardReducer';
 import { getBoardStatus, useBoardStore, watchBoard } from '@/store/board/boardStore';
@@ -37,17 +35,6 @@ export function useBoardSubscription(sessionId: string) {
     /** The `ApiError` with which the server refused this user the board. */
     refusal: useBoardStore(({ refusals }) => refusals[sessionId]),
   };
-}
-
-/** Board events cause no HTTP request, so the screens underneath refetch when the board closes. */
-export function useRefetchAfterBoard(sessionId: string) {
-  useEffect(
-    () => () => {
-      for (const queryKey of [queryKeys.groups, queryKeys.session(sessionId)])
-        void queryClient.invalidateQueries({ queryKey });
-    },
-    [sessionId],
-  );
 }
 
 /** Undefined until the board has loaded. Re-renders only when the result differs, compared shallowly. */

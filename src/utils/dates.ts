@@ -46,3 +46,9 @@ export function formatPastDate(date: DateInput): string {
 export function formatTimeOrDate(date: DateInput): string {
   return isToday(date) ? formatTime(date) : formatPastDate(date);
 }
+
+/** "6:41", in minutes and seconds. */
+export function formatElapsedTime(elapsedMs: number): string {
+  const seconds = Math.max(0, Math.floor(elapsedMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

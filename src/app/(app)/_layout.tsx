@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 
+import { TurnBanner } from '@/components/board/TurnBanner';
+import { ScoreConflictDialog } from '@/components/score/ScoreConflictDialog';
 import { useFeedbackSender } from '@/hooks/useFeedback';
 import { useEntitlementCheck } from '@/hooks/usePremium';
 import { useRealtime } from '@/hooks/useBoard';
@@ -13,5 +15,11 @@ export default function SignedInLayout() {
   useEntitlementCheck();
   useFeedbackSender();
   useRealtime();
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <TurnBanner />
+      <ScoreConflictDialog />
+    </>
+  );
 }

@@ -2,39 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describePlayerStatus } from '@/components/board/describePlayerStatus';
 import { Badge, Button, Icon, Logo, Pressable, Row, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { createStyles } from '@/hooks/useTheme';
-import { i18n } from '@/locales';
 import type { GroupSummary, SessionSummary } from '@/services/api/types';
 import { formatTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 const MINUTE_MS = 60_000;
-
-function describeWait(estimatedStartAt: string | null, now: number) {
-  if (estimatedStartAt === null) return i18n.t('groups.live.waitUnknown');
-  const minutes = Math.round((Date.parse(estimatedStartAt) - now) / MINUTE_MS);
-  return minutes < 1 ? i18n.t('groups.live.anyMoment') : i18n.t('groups.live.wait', { minutes });
-}
-
-/** Returns the headline and the line below it. */
-function describeStatus(status: GroupSummary['playerStatus'], now: number): [string, string] {
-  const { t } = i18n;
-  if (!status || status.state === 'left')
-    return [t('groups.live.watching'), t('groups.live.watchingHint')];
-  if (!status.checkedIn) return [t('groups.live.notCheckedIn'), t('groups.live.notCheckedInHint')];
-  if (status.court !== null)
-    return [t('groups.live.goToCourt', { court: status.court }), t('groups.live.yourTurn')];
-  if (status.queuePosition === null)
-    return [t('groups.live.resting'), t('groups.live.restingHint')];
-  const position = status.queuePosition;
-  return [
-    position === 1 ? t('groups.live.next') : t('groups.live.position', { position }),
-    describeWait(status.estimatedStartAt, now),
-  ];
-}
 
 interface LiveSessionCardProps {
   group: GroupSummary;
@@ -44,7 +21,7 @@ interface LiveSessionCardProps {
 export function LiveSessionCard({ group, session }: LiveSessionCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [headline, detail] = describeStatus(group.playerStatus, useNow(MINUTE_MS / 4));
+  const [headline, detail] = describePlayerStatus(group.playerStatus, useNow(MINUTE_MS / 4));
 
   return (
     <View style={styles.card}>

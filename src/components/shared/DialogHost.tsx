@@ -4,13 +4,16 @@ import { ScrollView, View } from 'react-native';
 import { Button, Overlay, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
-import { useOverlayStore } from '@/store/overlays';
+import { useOverlayStore, type Dialog } from '@/store/overlays';
 
 export function DialogHost() {
+  const dialog = useOverlayStore((state) => state.dialogs[0]);
+  return dialog && <DialogCard {...dialog} />;
+}
+
+export function DialogCard(dialog: Dialog) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dialog = useOverlayStore((state) => state.dialogs[0]);
-  if (!dialog) return null;
 
   const { title, message, choices, cancelLabel = t('common.cancel'), close } = dialog;
   return (

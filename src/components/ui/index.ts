@@ -25,6 +25,7 @@ export { PageFooter } from './PageFooter';
 export { Pressable } from './Pressable';
 export { ProgressBar } from './ProgressBar';
 export { QueryScreen } from './QueryScreen';
+export { Pulse } from './Pulse';
 export { QueryState } from './QueryState';
 export { RadioRow } from './RadioRow';
 export { Row } from './Row';

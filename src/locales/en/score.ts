@@ -1,4 +1,5 @@
 export const score = {
+  title: 'Score',
   rules: 'To {{target}}, win by 2',
   rulesWithCap: 'To {{target}}, win by 2, cap {{cap}}',
   addPoint: 'Add a point for {{names}}',

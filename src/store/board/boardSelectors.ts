@@ -1,3 +1,5 @@
+import type { Schemas } from '@/services/api/types';
+import { isLeaderRole } from '@/utils/roles';
 import { createTagLabels } from '@/utils/tagLabels';
 
 import type { Board, Game } from './boardReducer';
@@ -41,7 +43,7 @@ export function getPlayersPerSide(board: Board): 1 | 2 {
 }
 
 export function isLeader(board: Board): boolean {
-  return board.role !== 'member';
+  return isLeaderRole(board.role);
 }
 
 export function listActiveGames(board: Board): Game[] {
@@ -86,4 +88,23 @@ export function countCheckedIn(board: Board): number {
 export function canScoreGame(board: Board, game: Game, userId: string | undefined): boolean {
   const isPlayer = userId !== undefined && getPlayerIds(game).includes(userId);
   return board.session.status === 'live' && (isPlayer || isLeader(board));
+}
+
+/** The players of a queued game who are on a court, resting or not checked in. */
+export function listUnavailableUserIds(board: Board, game: Game): string[] {
+  return getPlayerIds(game).filter((userId) => !board.queue.waitingUserIds.includes(userId));
+}
+
+/** Null for a viewer. */
+export function getPlayerStatus(board: Board, userId: string): Schemas['PlayerStatus'] | null {
+  const attendance = board.attendances[userId];
+  if (!attendance) return null;
+  const queueIndex = board.queue.waitingUserIds.indexOf(userId);
+  return {
+    checkedIn: attendance.checkedIn,
+    state: attendance.state,
+    court: findActiveGameOfPlayer(board, userId)?.court ?? null,
+    queuePosition: queueIndex === -1 ? null : queueIndex + 1,
+    estimatedStartAt: board.queue.estimatedStartTimes[userId] ?? null,
+  };
 }

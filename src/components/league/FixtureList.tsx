@@ -24,8 +24,7 @@ export function FixtureList({ board, games, roster, header }: FixtureListProps) 
   const [isRemainingOnly, setIsRemainingOnly] = useState(false);
   const isOwnGame = (game: Game) => hasPlayer(game, userId);
   const isPlayer = games.some(isOwnGame);
-  const isSessionClosed = board.session.status === 'closed';
-  const isUnderWay = !isSessionClosed && games.some(isPlayed) && !games.every(isPlayed);
+  const isUnderWay = games.some(isPlayed) && !games.every(isPlayed);
   const items = flattenFixtures(
     groupFixtures(games),
     (game) =>
@@ -74,7 +73,6 @@ export function FixtureList({ board, games, roster, header }: FixtureListProps) 
               game={item.game}
               roster={roster}
               isNext={item.game.id === board.queue.nextQueuedGameId}
-              isSessionClosed={isSessionClosed}
             />
           ) : (
             renderHeading(item.fixture)

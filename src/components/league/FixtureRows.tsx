@@ -59,14 +59,12 @@ interface FixtureGameRowProps {
   roster: Roster;
   /** Whether a free court takes this game next. */
   isNext?: boolean;
-  isSessionClosed?: boolean;
 }
 
 export const FixtureGameRow = memo(function FixtureGameRow({
   game,
   roster,
   isNext,
-  isSessionClosed,
 }: FixtureGameRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -80,7 +78,6 @@ export const FixtureGameRow = memo(function FixtureGameRow({
       const label = t('league.status.onCourt', { court: start.score.court });
       return <Badge hasDot tone="success" label={label} />;
     }
-    if (!start && isSessionClosed) return <Badge label={t('league.status.notPlayed')} />;
     return isNext && <Badge tone="primary" label={t('league.status.next')} />;
   }
 
@@ -108,5 +105,5 @@ const useStyles = createStyles(({ colors }) => ({
   title: { flexGrow: 1 },
   game: { padding: spacing.md },
   own: { backgroundColor: colors.highlight },
-  status: { alignSelf: 'center', marginBottom: -spacing.xs },
+  status: { alignSelf: 'center', marginTop: -spacing.xs, marginBottom: spacing.xs },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardSlice, QueryState, ScreenList, Text } from '@/components/ui';
 import { hasUsableData, type ScreenQuery } from '@/components/ui/QueryState';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useUserId } from '@/hooks/useMe';
 import type { RankingRow } from '@/services/api/types';
 import { getPlayerName } from '@/utils/players';
@@ -10,7 +11,7 @@ import { createTagLabels, splitTagLabel } from '@/utils/tagLabels';
 
 import { isRankShared, type RankingScope } from './describeRanking';
 import { RankingSkeleton } from './RankingSkeleton';
-import { RecordHeader, RecordRow, useIsCompactTable } from './RecordTable';
+import { RecordHeader, RecordRow } from './RecordTable';
 
 const NO_ROWS: RankingRow[] = [];
 
@@ -27,7 +28,7 @@ interface RankingListProps {
 export function RankingList({ query, scope, renderHeader, emptyState, footer }: RankingListProps) {
   const { t } = useTranslation();
   const userId = useUserId();
-  const isCompact = useIsCompactTable();
+  const { isCompact } = useCompactLayout();
   const rows = hasUsableData(query) ? query.data : NO_ROWS;
   const labels = useMemo(() => createTagLabels(rows.map(({ player }) => player)), [rows]);
 

@@ -1,34 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GradeBadge, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE, useCompactLayout } from '@/hooks/useCompactLayout';
 import { createStyles } from '@/hooks/useTheme';
 import type { Grade, RankingRow } from '@/services/api/types';
 import { formatSigned } from '@/utils/numbers';
 
 import { RANK_BADGE_WIDTH, RankBadge } from './RankBadge';
 
-const MAX_FONT_SCALE = 1.3;
-const COMPACT_WIDTH = 360;
 /** Wins, losses, point difference and total. */
-const COLUMN_WIDTHS = [28, 28, 46, 46];
-
-function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-}
-
-/** Whether the name column is too narrow for a grade badge and a full name. */
-export function useIsCompactTable(): boolean {
-  return useWindowDimensions().width / useFontScale() < COMPACT_WIDTH;
-}
+const COLUMN_WIDTHS = [28, 30, 46, 52];
+const COMPACT_COLUMN_WIDTHS = [24, 26, 42, 48];
 
 function Cells({ values, isHeader }: { values: (string | number)[]; isHeader?: boolean }) {
   const styles = useStyles();
-  const fontScale = useFontScale();
+  const { fontScale, isCompact } = useCompactLayout();
   return (
     <View style={styles.cells}>
-      {COLUMN_WIDTHS.map((width, index) => {
+      {(isCompact ? COMPACT_COLUMN_WIDTHS : COLUMN_WIDTHS).map((width, index) => {
         const isEmphasised = index === 0 || index === COLUMN_WIDTHS.length - 1;
         return (
           <Text
@@ -37,7 +28,7 @@ function Cells({ values, isHeader }: { values: (string | number)[]; isHeader?: b
             align="right"
             variant={isHeader ? 'small' : isEmphasised ? 'label' : 'caption'}
             color={isHeader ? 'textSecondary' : isEmphasised ? 'text' : 'textMuted'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             style={{ minWidth: width * fontScale }}
           >
             {values[index]}
@@ -55,7 +46,7 @@ export function RecordHeader({ nameTitle, totalTitle }: { nameTitle: string; tot
   const textProps = {
     variant: 'small',
     color: 'textSecondary',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_ROW_FONT_SCALE,
   } as const;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
@@ -87,7 +78,7 @@ interface RecordRowProps {
   total: number;
   /** `total` in words, for screen readers. */
   totalLabel: string;
-  /** A line under the row. */
+  /** Text under the row, truncated unless the row is the user's. */
   detail?: string;
   isShared: boolean;
   isOwn: boolean;
@@ -105,7 +96,7 @@ export function RecordRow({
 }: RecordRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsCompactTable();
+  const { isCompact } = useCompactLayout();
   const difference = formatSigned(pointDifference);
   const label = t('rankings.rowLabel', {
     rank: t(isShared ? 'rankings.sharedRank' : 'rankings.rank', { rank }),
@@ -130,7 +121,7 @@ export function RecordRow({
         <Text
           variant="label"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
           style={styles.name}
         >
           {name}
@@ -138,7 +129,12 @@ export function RecordRow({
         <Cells values={[wins, losses, difference, total]} />
       </View>
       {detail ? (
-        <Text variant="caption" color="textSecondary" style={styles.detail}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={isOwn ? undefined : 3}
+          style={styles.detail}
+        >
           {detail}
         </Text>
       ) : null}

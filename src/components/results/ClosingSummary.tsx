@@ -97,6 +97,9 @@ export function ClosingSummary({ games, rankings, roster }: ClosingSummaryProps)
           />
         </Card>
       )}
+      <Text role="heading" variant="label" color="textMuted">
+        {t('results.allGames')}
+      </Text>
     </>
   );
 }

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { GradeBadge, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE, useCompactLayout } from '@/hooks/useCompactLayout';
 import { useUserId } from '@/hooks/useMe';
 import { formatSigned } from '@/utils/numbers';
 import type { Score } from '@/utils/scoring';
 
 import { getRosterLabel, type Roster } from './roster';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface SideProps {
   userIds: string[];
@@ -22,19 +21,20 @@ interface SideProps {
 function Side({ userIds, roster, isTrailing, isDimmed, ratingChange }: SideProps) {
   const { t } = useTranslation();
   const ownId = useUserId();
+  const { isCompact } = useCompactLayout();
   const align = isTrailing ? 'right' : 'left';
   return (
     <View style={styles.side}>
       {userIds.map((userId) => (
         <View key={userId} style={[styles.player, isTrailing && styles.trailingPlayer]}>
-          <GradeBadge size={20} grade={roster[userId]?.grade ?? null} />
+          {!isCompact && <GradeBadge size={20} grade={roster[userId]?.grade ?? null} />}
           <Text
             variant="label"
             weight={isDimmed ? 'regular' : 'semibold'}
             color={userId === ownId ? 'primary' : isDimmed ? 'textMuted' : 'text'}
             align={align}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             style={styles.name}
           >
             {userId === ownId ? t('results.you') : getRosterLabel(roster, userId)}
@@ -74,15 +74,14 @@ export function Matchup({ sideA, sideB, roster, score, status, ratingDeltaA }: M
   const isDimmedB = isVoid || margin > 0;
   const hasRatings = ratingDeltaA !== null && ratingDeltaA !== undefined;
 
-  function renderPoints(points: number, isDimmed: boolean) {
+  function renderPoints(points: number, isDimmed: boolean, align: 'left' | 'right') {
     return (
       <Text
-        isTabular
         variant="title"
         weight={isDimmed ? 'regular' : 'extrabold'}
         color={status === 'onCourt' ? 'primary' : isDimmed ? 'textSecondary' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        align={align}
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
         style={[styles.points, isVoid && styles.voidPoints]}
       >
         {points}
@@ -99,11 +98,11 @@ export function Matchup({ sideA, sideB, roster, score, status, ratingDeltaA }: M
         ratingChange={hasRatings ? ratingDeltaA : undefined}
       />
       <View style={[styles.score, hasRatings && styles.scoreAboveRatings]}>
-        {score && renderPoints(score.scoreA, isDimmedA)}
-        <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {score && renderPoints(score.scoreA, isDimmedA, 'right')}
+        <Text color="textSecondary" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {score ? '–' : t('results.versus')}
         </Text>
-        {score && renderPoints(score.scoreB, isDimmedB)}
+        {score && renderPoints(score.scoreB, isDimmedB, 'left')}
       </View>
       <Side
         isTrailing
@@ -117,7 +116,7 @@ export function Matchup({ sideA, sideB, roster, score, status, ratingDeltaA }: M
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   side: { flex: 1, gap: 6 },
   player: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   trailingPlayer: { flexDirection: 'row-reverse' },

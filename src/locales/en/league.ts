@@ -63,7 +63,6 @@ export const league = {
   status: {
     onCourt: 'On court {{court}}',
     next: 'Up next',
-    notPlayed: 'Not played',
     ownBye: 'You sit out',
   },
   noGames: 'No league game is scheduled.',
@@ -74,7 +73,7 @@ export const league = {
   },
   standings: {
     players: 'Players',
-    teamNote: 'Each game won earns 2 points. Point difference breaks ties.',
+    teamNote: '2 points a game won; point difference breaks ties.',
     leaguePoints_one: '{{count}} point',
     leaguePoints_other: '{{count}} points',
     final: 'Final standings',

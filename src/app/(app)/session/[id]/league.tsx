@@ -1,23 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { BoardGate } from '@/components/board/BoardScreenFrame';
 import { LeagueOverview } from '@/components/league/LeagueOverview';
 import { LeagueSetup } from '@/components/league/setup/LeagueSetup';
-import { QueryScreen } from '@/components/ui';
-import { useBoardQuery } from '@/hooks/useBoardQuery';
+import { useBoardValue } from '@/hooks/useBoard';
 
 export default function LeagueScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const board = useBoardValue(id, (value) => value);
+  const Content = board?.session.leagueRoundCount === null ? LeagueSetup : LeagueOverview;
   return (
-    <QueryScreen query={useBoardQuery(id)} title={t('league.title')}>
-      {(board) =>
-        board.session.leagueRoundCount === null ? (
-          <LeagueSetup board={board} />
-        ) : (
-          <LeagueOverview board={board} />
-        )
-      }
-    </QueryScreen>
+    <BoardGate sessionId={id} title={t('league.title')}>
+      {board && <Content board={board} />}
+    </BoardGate>
   );
 }

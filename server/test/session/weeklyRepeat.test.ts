@@ -65,6 +65,14 @@ describe('a weekly session', () => {
     ]);
   });
 
+  it('passes on a selectionMode that is chosen in the editor', async () => {
+    const session = await createWeeklySession();
+    await session.update({ selectionMode: 'minimizeRepeats' });
+    expect(await listPublishedSessions(session)).toMatchObject([
+      { selectionMode: 'minimizeRepeats' },
+    ]);
+  });
+
   it('skips the weeks that passed during downtime', async () => {
     const session = await createWeeklySession({ status: 'published', timeZone: 'UTC' });
     const startsAt = clock.getTimeAfter({ weeks: 3, hours: 1 }).toISOString();

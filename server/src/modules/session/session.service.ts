@@ -109,23 +109,46 @@ export async function startBoard(
   await publishNextOccurrence(context, board, write);
 }
 
+/**
+ * A live session's next occurrence is already published, so a change of `selectionMode` is copied
+ * to it. That takes a second transaction: one that locks two sessions must lock them in id order.
+ */
+async function editSession(
+  context: Context,
+  userId: string,
+  sessionId: string,
+  edit: (board: Board, write: SystemWrite, hasNextOccurrence: boolean) => Promise<void> | void,
+): Promise<void> {
+  const { result } = await writeBoardAsLeader(context, userId, sessionId, async (board, write) => {
+    const { status, selectionMode: previousMode } = board.session;
+    const nextSessionId =
+      status === 'live'
+        ? await findNextOccurrenceId(write.transaction.database, board.session, write.now)
+        : undefined;
+    await edit(board, write, nextSessionId !== undefined);
+    return { nextSessionId, previousMode, selectionMode: board.session.selectionMode };
+  });
+  const { nextSessionId, previousMode, selectionMode } = result;
+  if (nextSessionId && selectionMode !== previousMode) {
+    await writeBoardAsLeader(context, userId, nextSessionId, ({ session }) => {
+      session.selectionMode = selectionMode;
+    });
+  }
+}
+
 export function updateSession(
   context: Context,
   userId: string,
   sessionId: string,
   form: SessionForm,
 ) {
-  return writeBoardAsLeader(context, userId, sessionId, async (board, write) => {
-    // A form that was opened before the start still says that this session repeats.
-    const isRepeatTakenOver =
-      board.session.status === 'live' &&
-      (await findNextOccurrenceId(write.transaction.database, board.session, write.now)) !==
-        undefined;
+  return editSession(context, userId, sessionId, async (board, write, hasNextOccurrence) => {
     const isNoteworthy = applySessionForm(board, form, write.now);
-    if (isRepeatTakenOver) board.session.isRepeatedWeekly = false;
     if (isNoteworthy && board.session.status !== 'draft') {
       await announceSession(context, write.transaction, board.session, 'changed', userId);
     }
+    // A form that was opened before the start still says that this session repeats.
+    if (hasNextOccurrence) board.session.isRepeatedWeekly = false;
     if (board.session.status === 'live') await publishNextOccurrence(context, board, write);
   });
 }
@@ -199,28 +222,16 @@ export function deleteDraft(context: Context, userId: string, sessionId: string)
   });
 }
 
-/** A live session's next occurrence is already published, and inherits `selectionMode` here. */
-export async function updateBoardSettings(
+export function updateBoardSettings(
   context: Context,
   userId: string,
   sessionId: string,
   settings: BoardSettings,
-): Promise<void> {
-  const { selectionMode } = settings;
-  const { result: nextSessionId } = await writeBoardAsLeader(
-    context,
-    userId,
-    sessionId,
-    (board, { transaction, now }) => {
-      assertOpen(board);
-      Object.assign(board.session, settings);
-      return selectionMode && board.session.status === 'live'
-        ? findNextOccurrenceId(transaction.database, board.session, now)
-        : undefined;
-    },
-  );
-  // A second transaction, because one that locks two sessions must lock them in id order.
-  if (nextSessionId) await updateBoardSettings(context, userId, nextSessionId, { selectionMode });
+) {
+  return editSession(context, userId, sessionId, (board) => {
+    assertOpen(board);
+    Object.assign(board.session, settings);
+  });
 }
 
 export function setCourtInUse(

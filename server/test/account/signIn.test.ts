@@ -17,7 +17,7 @@ const verifyCode = (email: string, code: string) =>
 
 async function requestCode(email = createEmail()) {
   await sendCodeRequest(email);
-  const code = requireDefined(server.mailer.messages.at(-1)?.text.match(/\d{6}/)?.[0]);
+  const code = server.mailer.getLastCode();
   return { email, code };
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { AdvisoryLock } from '../../src/db/advisoryLocks.js';
-import { getOutcome, requireDefined } from '../support/assertions.js';
+import { getOutcome } from '../support/assertions.js';
 import { expectRatingsToEqualReplay } from '../support/ratings.js';
 import { startTestServer } from '../support/server.js';
 import { TestSession } from '../support/session.js';
@@ -79,7 +79,7 @@ describe('deleting an account', () => {
     const user = await server.createUser();
     const { email } = user;
     await user.call('requestCode', { body: { email } });
-    const code = requireDefined(server.mailer.messages.at(-1)?.text.match(/\d{6}/)?.[0]);
+    const code = server.mailer.getLastCode();
 
     const outcomes = await runBehindLock('lock table auth_tokens in share mode', [
       () => user.call('verifyCode', { body: { email, code } }),

@@ -16,12 +16,35 @@ export async function copyDatabase(templateName: string): Promise<string> {
   return getDatabaseUrl(name);
 }
 
-/** Returns every row of every table as text, in a stable order. */
-export async function dumpTables({ $client: pool }: Database): Promise<string> {
-  const { rows: tables } = await pool.query<{ name: string }>(
+async function listTableNames(pool: Database['$client']): Promise<string[]> {
+  const { rows } = await pool.query<{ name: string }>(
     "select tablename as name from pg_tables where schemaname = 'public'",
   );
-  const selects = tables.map(({ name }) => `select '${name} ' || t::text as line from ${name} t`);
+  return rows.map(({ name }) => name);
+}
+
+/** Returns every row of every table as text, in a stable order. */
+export async function dumpTables({ $client: pool }: Database): Promise<string> {
+  const selects = (await listTableNames(pool)).map(
+    (name) => `select '${name} ' || t::text as line from ${name} t`,
+  );
   const { rows } = await pool.query<{ line: string }>(`${selects.join(' union all ')} order by 1`);
   return rows.map(({ line }) => line).join('\n');
+}
+
+/** Saves every row. Returns a function that puts them back, much faster than building them anew. */
+export async function saveTables({ $client: pool }: Database): Promise<() => Promise<void>> {
+  // A trigger on `games` maintains `active_players`.
+  const names = (await listTableNames(pool)).filter((name) => name !== 'active_players');
+  await pool.query('create schema saved');
+  for (const name of names) await pool.query(`create table saved.${name} as table ${name}`);
+
+  // Foreign keys are checked at the end of a statement, so one statement needs no table order.
+  const combineStatements = (createStatement: (name: string) => string) =>
+    `with ${names.map((name) => `${name}_step as (${createStatement(name)})`).join()} select`;
+  const deletion = combineStatements((name) => `delete from ${name}`);
+  const insertion = combineStatements((name) => `insert into ${name} table saved.${name}`);
+  return async () => {
+    await pool.query(`${deletion}; ${insertion}`);
+  };
 }

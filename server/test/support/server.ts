@@ -12,6 +12,7 @@ import { createDatabase } from '../../src/db/database.js';
 import { users } from '../../src/db/schema.js';
 import { signIn } from '../../src/modules/auth/auth.service.js';
 import type { Profile } from '../../src/modules/player/player.schema.js';
+import { requireDefined } from './assertions.js';
 import { TestClient, type TestUser } from './client.js';
 import { TestClock } from './clock.js';
 import { copyDatabase } from './database.js';
@@ -35,7 +36,8 @@ function createRecordingMailer() {
       return Promise.resolve();
     },
   };
-  return Object.assign(mailer, { messages });
+  const getLastCode = () => requireDefined(messages.at(-1)?.text.match(/\d{6}/)?.[0]);
+  return { ...mailer, messages, getLastCode };
 }
 
 /**

@@ -56,7 +56,7 @@ export function PlayerRecords({ analysis }: { analysis: Schemas['Analysis'] }) {
             aria-label={t('analysis.records.rowLabel', { name, wins, losses })}
           >
             <GradeBadge grade={player.grade} />
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+            <Text variant="label" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
             <View style={styles.bar}>

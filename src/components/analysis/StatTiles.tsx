@@ -46,7 +46,7 @@ function StatTile({ label, value, isCompact }: StatTileProps) {
       role="group"
       aria-label={t('analysis.tileLabel', { label, value })}
       isPadded={false}
-      style={styles.tile}
+      style={[styles.tile, isCompact && styles.compactTile]}
     >
       <Text variant="title" style={isCompact && styles.compactValue}>
         {value}
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   // A tile grows with a long value such as "1040–960", and the row wraps at large text sizes.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, minWidth: '28%', padding: spacing.md, paddingRight: spacing.sm },
+  compactTile: { minWidth: 0, paddingLeft: 10 },
   compactValue: { fontSize: 16 },
 });

@@ -1,6 +1,6 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { create } from 'zustand';
 
+import type glyphs from '@/constants/iconGlyphs.json';
 import { getErrorMessage } from '@/services/api/errors';
 
 export interface Toast {
@@ -31,7 +31,7 @@ export interface Dialog extends DialogOptions {
 export interface MenuAction {
   label: string;
   description?: string;
-  icon?: keyof typeof MaterialCommunityIcons.glyphMap;
+  icon?: keyof typeof glyphs;
   isDestructive?: boolean;
   isSelected?: boolean;
   /** Disables the action and replaces `description`. */

@@ -1,11 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
+import glyphs from '@/constants/iconGlyphs.json';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** To add a MaterialCommunityIcons name, use it and run `npm run generate:icon-font`. */
+export type IconName = keyof typeof glyphs;
 
-export const iconFont = MaterialCommunityIcons.font;
+const IconSet = createIconSet(glyphs, 'Icons', require('../../../assets/fonts/Icons.ttf'));
+
+export const iconFont = IconSet.font;
 
 interface IconProps {
   name: IconName;
@@ -16,5 +20,5 @@ interface IconProps {
 /** A decorative icon: the control around it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }

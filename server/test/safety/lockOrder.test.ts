@@ -93,6 +93,25 @@ describe('deleting an account', () => {
   });
 });
 
+describe('a result in another group', () => {
+  it('waits for a replay that affects one of its players', async () => {
+    const options = { gameType: 'singles', players: 2 } as const;
+    const session = await TestSession.create(server, options);
+    const otherSession = await TestSession.create(server, options);
+    await otherSession.group.join(session.getPlayer(0));
+    await otherSession.addAttendee(session.getPlayer(0));
+    const voidedGame = await session.playGame([0, 1]);
+    const laterGame = await session.playGame([0, 1]);
+
+    await runBehindLock(`select from game_ratings where game_id = '${laterGame.id}' for update`, [
+      () => session.changeGame('voidGame', voidedGame),
+      () => otherSession.recordGame([2, 0]),
+    ]);
+
+    await expectRatingsToEqualReplay(server.database);
+  });
+});
+
 describe('a sign-up', () => {
   it('that waits behind the removal of the member is refused', async () => {
     const session = await TestSession.create(server, { status: 'published', players: 0 });

@@ -11,7 +11,10 @@ const club = await createClub(server);
 const { owner } = club.users;
 
 const SEED = 20_300_108;
-const RUNS_PER_FIELD = 6;
+const RUNS_PER_FIELD = 10;
+
+/** Tried in every field before the random values: PostgreSQL stores neither NUL nor 2^31. */
+const FIXED_VALUES = [null, -1, 2 ** 31, 'Text with \0', 'Text with \ud800'];
 
 const valueArbitrary = fc.oneof(
   fc.constantFrom<unknown>(undefined, null, true, [], {}, [[]], [null], { toString: null }),
@@ -59,7 +62,12 @@ async function checkFields(
       expect(outcome, path.join('.')).not.toBe('INTERNAL_ERROR');
       expect(isWritten && outcome !== 'OK', path.join('.')).toBe(false);
     });
-    await fc.assert(property, { seed: SEED + index, numRuns: RUNS_PER_FIELD, endOnFailure: true });
+    await fc.assert(property, {
+      seed: SEED + index,
+      numRuns: RUNS_PER_FIELD,
+      examples: FIXED_VALUES.map((value): [unknown] => [value]),
+      endOnFailure: true,
+    });
   }
 }
 

@@ -64,9 +64,11 @@ describe('the count limits allow', () => {
   it('50 groups per user', async () => {
     const user = await server.createUser();
     const body = { name: 'Club', courtCount: 2 };
-    expect(await countOutcomes(createArray(51, () => user.call('createGroup', { body })))).toEqual({
-      OK: 50,
-      GROUP_LIMIT_REACHED: 1,
+    const createGroup = () => user.call('createGroup', { body });
+    for (let index = 0; index < 49; index++) await createGroup();
+    expect(await countOutcomes(createArray(3, createGroup))).toEqual({
+      OK: 1,
+      GROUP_LIMIT_REACHED: 2,
     });
   });
 

@@ -1,8 +1,7 @@
 import type { GameResult, RankingRow, Schemas, Season } from '@/services/api/types';
 
+import { buildGame } from './buildBoard';
 import { buildPlayer } from './buildUser';
-
-export const getUserIds = (...names: string[]) => names.map((name) => buildPlayer(name).id);
 
 export function buildRankingRow(name: string, overrides: Partial<RankingRow> = {}): RankingRow {
   return {
@@ -32,22 +31,11 @@ export function buildSeason(overrides: Partial<Season> = {}): Season {
 /** Elena and Omar have just beaten Priya and Wei 21–17 on court 1. */
 export function buildResult(overrides: Partial<GameResult> = {}): GameResult {
   return {
-    id: 'game-1',
-    court: 1,
-    sideA: getUserIds('Elena', 'Omar'),
-    sideB: getUserIds('Priya', 'Wei'),
-    teamA: null,
-    teamB: null,
+    ...buildGame(),
     scoreA: 21,
     scoreB: 17,
-    servingSide: null,
-    targetPoints: 21,
-    maxPoints: 30,
     status: 'finished',
-    startedAt: new Date().toISOString(),
     finishedAt: new Date().toISOString(),
-    fixtureRound: null,
-    queuePosition: null,
     version: 7,
     ratingDeltaA: 12,
     ...overrides,

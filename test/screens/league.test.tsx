@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Schemas, TeamStanding } from '@/services/api/types';
 import { useBoardStore } from '@/store/board/boardStore';
-import { buildLeagueGame, buildRankingRow, buildResult, getUserIds } from '@test/buildResults';
+import { getUserIds, type SnapshotOptions } from '@test/buildBoard';
+import { buildLeagueGame, buildRankingRow, buildResult } from '@test/buildResults';
 import { pressControl } from '@test/pressControl';
 import { renderRoute } from '@test/renderRoute';
-import { storeBoard, type BoardOptions } from '@test/storeBoard';
+import { storeBoard } from '@test/storeBoard';
 import type { ApiStubs } from '@test/stubApi';
 
 const LEAGUE_URL = '/session/session-1/league';
@@ -23,7 +24,7 @@ const teamStandings: TeamStanding[] = [
   { team: secondTeam, rank: 2, wins: 0, losses: 1, pointDifference: -4, leaguePoints: 0 },
 ].map((standing) => ({ ...standing, gameCount: 1 }));
 
-function buildTeamBoard(games: Schemas['Game'][], options: BoardOptions = {}): BoardOptions {
+function buildTeamBoard(games: Schemas['Game'][], options: SnapshotOptions = {}): SnapshotOptions {
   return {
     ...options,
     games,
@@ -32,7 +33,7 @@ function buildTeamBoard(games: Schemas['Game'][], options: BoardOptions = {}): B
   };
 }
 
-function buildIndividualBoard(games: Schemas['Game'][]): BoardOptions {
+function buildIndividualBoard(games: Schemas['Game'][]): SnapshotOptions {
   return {
     games,
     playerNames: ['Elena', 'Omar', 'Priya', 'Wei', 'Yuki'],
@@ -40,7 +41,7 @@ function buildIndividualBoard(games: Schemas['Game'][]): BoardOptions {
   };
 }
 
-async function renderLeague(board: BoardOptions, api: ApiStubs = {}) {
+async function renderLeague(board: SnapshotOptions, api: ApiStubs = {}) {
   const app = await renderRoute(LEAGUE_URL, {
     api: { [STANDINGS]: { teams: teamStandings, players: [buildRankingRow('Omar')] }, ...api },
   });

@@ -1,11 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { LeaguePreview } from '@/services/api/types';
-import { buildResult, getUserIds } from '@test/buildResults';
+import { getUserIds, type SnapshotOptions } from '@test/buildBoard';
+import { buildResult } from '@test/buildResults';
 import { buildPlayer } from '@test/buildUser';
 import { pressControl } from '@test/pressControl';
 import { renderRoute } from '@test/renderRoute';
-import { storeBoard, type BoardOptions } from '@test/storeBoard';
+import { storeBoard } from '@test/storeBoard';
 import { failWithNetworkError, respondWithError, type ApiStubs } from '@test/stubApi';
 
 const PREVIEW = 'POST /sessions/session-1/league/preview';
@@ -43,10 +44,10 @@ function buildIndividualPreview(roundCount: number): LeaguePreview {
   };
 }
 
-const teamBoard: BoardOptions = { session: { format: 'teamLeague' } };
-const individualBoard: BoardOptions = { session: { format: 'individualLeague' } };
+const teamBoard: SnapshotOptions = { session: { format: 'teamLeague' } };
+const individualBoard: SnapshotOptions = { session: { format: 'individualLeague' } };
 
-async function renderSetup(board: BoardOptions, api: ApiStubs = {}) {
+async function renderSetup(board: SnapshotOptions, api: ApiStubs = {}) {
   const app = await renderRoute('/session/session-1/league', {
     api: { [PREVIEW]: teamPreview, [CONFIRM]: {}, ...api },
   });

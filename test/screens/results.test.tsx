@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import type { GameResult, SessionDetail } from '@/services/api/types';
+import { getUserIds } from '@test/buildBoard';
 import { buildSessionDetail } from '@test/buildClub';
-import { buildLeagueGame, buildRankingRow, buildResult, getUserIds } from '@test/buildResults';
+import { buildLeagueGame, buildRankingRow, buildResult } from '@test/buildResults';
 import { buildPlayer } from '@test/buildUser';
 import { pressControl } from '@test/pressControl';
 import { renderRoute } from '@test/renderRoute';

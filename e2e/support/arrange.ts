@@ -71,13 +71,9 @@ export async function createSession(
   if (status === 'live')
     await api.POST('/sessions/{sessionId}/start', { params: { path: { sessionId } } });
   for (const { id: userId } of attendees) {
-    const params = { path: { sessionId, userId } };
-    await api.PUT('/sessions/{sessionId}/attendees/{userId}', { params });
-    if (status === 'live')
-      await api.PUT('/sessions/{sessionId}/attendees/{userId}/check-in', {
-        params,
-        body: { checkedIn: true },
-      });
+    await api.PUT('/sessions/{sessionId}/attendees/{userId}', {
+      params: { path: { sessionId, userId } },
+    });
   }
   return getData(api.GET('/sessions/{sessionId}', { params: { path: { sessionId } } }));
 }

@@ -175,6 +175,8 @@ export const sizes = {
   touchTarget: 44,
   button: 48,
   contentMaxWidth: 640,
+  /** Below this window width the board drops secondary detail. */
+  narrowWidth: 360,
   /** From this window width a screen may use two panes. */
   tabletMinWidth: 768,
 } as const;

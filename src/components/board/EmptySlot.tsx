@@ -7,7 +7,7 @@ import { useDestination } from '@/hooks/useBoardAccess';
 import { createStyles } from '@/hooks/useTheme';
 import type { Destination } from '@/store/board/moves';
 
-import { MAX_TAG_FONT_SCALE, TAG_HEIGHT, TAG_HIT_SLOP } from './PlayerTag';
+import { MAX_TAG_FONT_SCALE, TAG_HIT_SLOP, useTagHeight } from './PlayerTag';
 
 interface EmptySlotProps {
   sessionId: string;
@@ -29,14 +29,15 @@ export function EmptySlot({
   const styles = useStyles();
   const moveHere = useDestination(sessionId, destination);
   const dropRef = useDropTarget(moveHere);
-  if (!moveHere && !onPress) return <View style={styles.slot} />;
+  const height = useTagHeight();
+  if (!moveHere && !onPress) return <View style={[styles.slot, { height }]} />;
   return (
     <Pressable
       ref={dropRef}
       aria-label={accessibilityLabel}
       hitSlop={TAG_HIT_SLOP}
       onPress={moveHere ?? onPress}
-      style={[styles.slot, moveHere && styles.active]}
+      style={[styles.slot, { height }, moveHere && styles.active]}
     >
       {moveHere ? (
         <Text
@@ -57,7 +58,6 @@ export function EmptySlot({
 
 const useStyles = createStyles(({ colors }) => ({
   slot: {
-    height: TAG_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tag,

@@ -9,7 +9,7 @@ import type { Schemas } from '@/services/api/types';
 import { getPlayerIds, getPlayersPerSide } from '@/store/board/boardSelectors';
 
 import { PlayerGrid, PlayerOption } from './PlayerGrid';
-import { TAG_GAP, TAG_HEIGHT } from './PlayerTag';
+import { TAG_GAP, useTagHeight } from './PlayerTag';
 
 type LineUp = Schemas['LineUp'];
 
@@ -43,6 +43,7 @@ export function LineUpPicker({
   const { t } = useTranslation();
   const styles = useStyles();
   const playersPerSide = useBoardValue(sessionId, getPlayersPerSide) ?? 0;
+  const slotHeight = useTagHeight();
   const { sideA, sideB } = value;
 
   function togglePlayer(userId: string) {
@@ -69,7 +70,7 @@ export function LineUpPicker({
               <PlayerOption sessionId={sessionId} userId={userId} />
             </Pressable>
           ) : (
-            <View key={slotIndex} style={styles.emptySlot}>
+            <View key={slotIndex} style={[styles.emptySlot, { height: slotHeight }]}>
               <Icon name="plus" size={18} color="onCourtSecondary" />
             </View>
           );
@@ -109,7 +110,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   side: { flex: 1, gap: TAG_GAP },
   emptySlot: {
-    height: TAG_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tag,

@@ -1,23 +1,28 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { GradeBadge, Text } from '@/components/ui';
-import { radii, spacing } from '@/constants/theme';
+import { GradeBadge, Icon, Text } from '@/components/ui';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import type { Player } from '@/services/api/types';
 import { splitTagLabel } from '@/utils/tagLabels';
 
-/** With the gap between two tags, each has a touch target of 44. */
-export const TAG_HEIGHT = 40;
 export const TAG_GAP = 4;
 export const TAG_HIT_SLOP = TAG_GAP / 2;
 export const MAX_TAG_FONT_SCALE = 1.3;
+const MIN_TABLET_HEIGHT = 600;
+
+/** On a phone, a tag and the gap below it make a touch target of 44. */
+export function useTagHeight(): number {
+  const { width, height } = useWindowDimensions();
+  return width >= sizes.tabletMinWidth && height >= MIN_TABLET_HEIGHT ? 52 : 40;
+}
 
 interface PlayerTagProps {
   player: Pick<Player, 'gender' | 'grade'>;
   /** From `createTagLabels`. */
   label: string;
-  /** `own` and `selected` are tinted; `target` is outlined as somewhere to drop. */
+  /** `own` and `selected` are tinted; `target` shows that the held tag can swap with it. */
   emphasis?: 'own' | 'selected' | 'target';
   trailing?: ReactNode;
 }
@@ -26,13 +31,15 @@ interface PlayerTagProps {
 export function PlayerTag({ player, label, emphasis, trailing }: PlayerTagProps) {
   const styles = useStyles();
   const { fill, border } = useTheme().tags[player.gender];
+  const height = useTagHeight();
   const { name, suffix } = splitTagLabel(label);
   return (
     <View
       style={[
         styles.tag,
-        { backgroundColor: fill, borderColor: border },
-        emphasis && styles[emphasis],
+        { height, backgroundColor: fill, borderColor: border },
+        emphasis === 'own' && styles.own,
+        emphasis === 'selected' && styles.selected,
       ]}
     >
       <GradeBadge grade={player.grade} />
@@ -51,14 +58,13 @@ export function PlayerTag({ player, label, emphasis, trailing }: PlayerTagProps)
           </Text>
         )}
       </View>
-      {trailing}
+      {emphasis === 'target' ? <Icon name="swap-horizontal" size={18} color="primary" /> : trailing}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   tag: {
-    height: TAG_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -72,12 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
   selected: {
     backgroundColor: colors.primaryTint,
     borderColor: colors.primary,
-    borderWidth: 2,
-    paddingHorizontal: 6,
-  },
-  target: {
-    borderColor: colors.ownCourtBorder,
-    borderStyle: 'dashed',
     borderWidth: 2,
     paddingHorizontal: 6,
   },

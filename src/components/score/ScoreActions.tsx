@@ -60,7 +60,7 @@ function ResultActions({ sessionId, game, canScore }: ScoreActionsProps) {
         {canScore && (
           <Button
             variant="secondary"
-            icon="undo"
+
             label={t(isConfirmed ? 'score.result.reopen' : 'score.result.undo')}
             isDisabled={!isConfirmed && lastEntry?.sentVersion !== null}
             isPending={isPending}

@@ -12,6 +12,7 @@ import {
   type DialogChoice,
   type MenuAction,
 } from '@/store/overlays';
+import { joinDetails } from '@/utils/text';
 
 import { getOfflineReason, runBoardRequest } from './menuActions';
 
@@ -70,7 +71,10 @@ function listLeaderActions(board: Board): (MenuAction | false)[] {
   return [
     {
       label: t('board.menu.mix'),
-      description: t('board.menu.mixHint'),
+      description: joinDetails(
+        t(isMixing ? 'board.menu.on' : 'board.menu.off'),
+        t('board.menu.mixHint'),
+      ),
       icon: 'shuffle-variant',
       isSelected: isMixing,
       disabledReason,
@@ -83,7 +87,10 @@ function listLeaderActions(board: Board): (MenuAction | false)[] {
     },
     {
       label: t('board.menu.automatic'),
-      description: t('board.menu.automaticHint'),
+      description: joinDetails(
+        t(isAutoFillEnabled ? 'board.menu.on' : 'board.menu.off'),
+        t('board.menu.automaticHint'),
+      ),
       icon: 'autorenew',
       isSelected: isAutoFillEnabled,
       disabledReason,

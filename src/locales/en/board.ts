@@ -115,6 +115,8 @@ export const board = {
     checkIn: 'Attendees and check-in',
     details: 'Session details',
     wall: 'Wall display',
+    on: 'On',
+    off: 'Off',
     mix: 'Mix players',
     mixHint: 'New partners and opponents every game',
     mixOn: 'Mix players is on',

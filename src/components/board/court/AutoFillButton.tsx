@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 10,
     borderRadius: radii.tag,
   },
   enabled: { backgroundColor: colors.primary },

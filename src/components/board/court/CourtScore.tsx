@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Pressable, Pulse, Text } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 import { useDisplayedScore } from '@/hooks/useBoard';
 import { createStyles } from '@/hooks/useTheme';
 import type { Game } from '@/store/board/boardReducer';
@@ -19,6 +20,7 @@ export function CourtScore({
   const { t } = useTranslation();
   const styles = useStyles();
   const score = useDisplayedScore(game);
+  const isNarrow = useWindowDimensions().width < sizes.narrowWidth;
   const label = t('board.score', { court, score: formatScore(score) });
 
   function renderPoints(points: number, otherPoints: number) {
@@ -30,7 +32,7 @@ export function CourtScore({
           align="center"
           allowFontScaling={false}
           color={points < otherPoints ? 'onCourtAccent' : 'onCourt'}
-          style={styles.digits}
+          style={[styles.digits, isNarrow && styles.narrowDigits]}
         >
           {points}
         </Text>
@@ -69,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   score: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   points: { flex: 1 },
   digits: { fontSize: 26, letterSpacing: -1 },
+  narrowDigits: { fontSize: 21 },
   net: { alignSelf: 'stretch', gap: 4, paddingVertical: 2 },
   dash: { flex: 1, width: 1.5, backgroundColor: colors.courtLine },
 }));

@@ -9,10 +9,9 @@ import { useBoardValue } from '@/hooks/useBoard';
 import { listRestingUserIds } from '@/store/board/boardSelectors';
 import { useHeldTag } from '@/store/board/heldTag';
 
-import { TAG_GAP, TAG_HEIGHT } from '../PlayerTag';
+import { TAG_GAP, useTagHeight } from '../PlayerTag';
 import { QueueTag } from './QueueTag';
 
-export const QUEUE_ROW_HEIGHT = TAG_HEIGHT + TAG_GAP;
 const COLUMN_COUNT = 2;
 const NO_USER_IDS: string[] = [];
 
@@ -35,6 +34,10 @@ function useListFrozenWhileDragging(userIds: string[]): string[] {
   return shownUserIds;
 }
 
+export function useQueueRowHeight(): number {
+  return useTagHeight() + TAG_GAP;
+}
+
 interface QueueListProps {
   sessionId: string;
   showsWait: boolean;
@@ -44,6 +47,7 @@ interface QueueListProps {
 /** The waiting players in the server's order, then the resting ones. */
 export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
   const { t } = useTranslation();
+  const rowHeight = useQueueRowHeight();
   const frameRef = useRef<View>(null);
   const waitingUserIds = useListFrozenWhileDragging(
     useBoardValue(sessionId, ({ queue }) => queue.waitingUserIds) ?? NO_USER_IDS,
@@ -64,7 +68,7 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
   function renderRow(row: QueueRow) {
     if ('userIds' in row) {
       return (
-        <View style={styles.row}>
+        <View style={[styles.row, { height: rowHeight }]}>
           {row.userIds.map((userId, columnIndex) => (
             <QueueTag
               key={userId}
@@ -79,7 +83,7 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
       );
     }
     return (
-      <View style={[styles.row, styles.textRow]}>
+      <View style={[styles.row, styles.textRow, { height: rowHeight }]}>
         {row.type === 'restingHeader' ? (
           <Text variant="label" color="textMuted">
             {t('board.queue.restingCount', { count: restingUserIds.length })}
@@ -103,8 +107,8 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
           keyExtractor={(row) => ('firstIndex' in row ? `${row.type}-${row.firstIndex}` : row.type)}
           getItemLayout={(_rows, index) => ({
             index,
-            length: QUEUE_ROW_HEIGHT,
-            offset: QUEUE_ROW_HEIGHT * index,
+            length: rowHeight,
+            offset: rowHeight * index,
           })}
           initialNumToRender={8}
           windowSize={7}
@@ -118,7 +122,6 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: {
-    height: QUEUE_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

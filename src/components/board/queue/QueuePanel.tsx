@@ -5,17 +5,17 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDropTarget } from '@/components/drag/dragContext';
-import { radii, spacing } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useBoardAccess, useDestination } from '@/hooks/useBoardAccess';
 import { createStyles } from '@/hooks/useTheme';
 import { useHeldTag } from '@/store/board/heldTag';
 
 import { QueueHeader } from './QueueHeader';
-import { QUEUE_ROW_HEIGHT, QueueList, type QueueRow } from './QueueList';
+import { QueueList, useQueueRowHeight, type QueueRow } from './QueueList';
 
 const RESIZE_DURATION_MS = 200;
 const SHORT_WINDOW_HEIGHT = 700;
-const MIN_WIDTH_FOR_WAIT = 360;
+
 export const SIDE_PANE_WIDTH = 380;
 
 /** A pane beside the courts, or a docked panel that expands. Dropping on it rejoins the queue. */
@@ -39,8 +39,9 @@ export function QueuePanel({ sessionId, isSidePane }: { sessionId: string; isSid
     [],
   );
 
+  const rowHeight = useQueueRowHeight();
   const dockedRowCount = (canManage ? 3 : 2) - (window.height < SHORT_WINDOW_HEIGHT ? 1 : 0);
-  const listHeight = isExpanded ? window.height * 0.55 : dockedRowCount * QUEUE_ROW_HEIGHT;
+  const listHeight = isExpanded ? window.height * 0.55 : dockedRowCount * rowHeight;
   const heightStyle = useAnimatedStyle(() => ({
     height: withTiming(listHeight, { duration: RESIZE_DURATION_MS }),
   }));
@@ -62,7 +63,7 @@ export function QueuePanel({ sessionId, isSidePane }: { sessionId: string; isSid
   }
 
   const list = (
-    <QueueList ref={listRef} sessionId={sessionId} showsWait={window.width >= MIN_WIDTH_FOR_WAIT} />
+    <QueueList ref={listRef} sessionId={sessionId} showsWait={window.width >= sizes.narrowWidth} />
   );
   return (
     <View

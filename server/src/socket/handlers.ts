@@ -9,6 +9,9 @@ import {
   moveRequestSchema,
   scoreRequestSchema,
   sessionRequestSchema,
+  type AssignRequest,
+  type MoveRequest,
+  type ScoreRequest,
 } from '../modules/board/board.requests.js';
 import { applyAssign, applyMove, getSnapshot } from '../modules/board/board.service.js';
 import { applyScore } from '../modules/game/game.service.js';
@@ -21,8 +24,10 @@ import {
   type ClientSocket,
   type SocketServer,
 } from './realtime.js';
-import { convertSocketError, registerRequestHandler } from './requestHandler.js';
+import { convertSocketError, createRequestListener } from './requestHandler.js';
 import type { SyncResult, WriteResult } from './socket.schema.js';
+
+type SessionRequest = z.infer<typeof sessionRequestSchema>;
 
 async function authenticateSocket(
   context: Context,
@@ -39,7 +44,7 @@ async function authenticateSocket(
 }
 
 /** Joins the room before it reads the snapshot, so that no later event is missed. */
-async function joinBoard(context: Context, socket: ClientSocket, sessionId: string) {
+async function handleJoin(context: Context, socket: ClientSocket, { sessionId }: SessionRequest) {
   const { userId } = socket.data;
   const room = getSessionRoom(sessionId);
   await requireSessionRole(context.database, sessionId, userId, 'member');
@@ -55,68 +60,47 @@ async function joinBoard(context: Context, socket: ClientSocket, sessionId: stri
   }
 }
 
-function registerBoardHandlers(context: Context, socket: ClientSocket): void {
-  const { userId } = socket.data;
+async function handleLeave(_context: Context, socket: ClientSocket, { sessionId }: SessionRequest) {
+  await socket.leave(getSessionRoom(sessionId));
+  return {};
+}
 
-  registerRequestHandler(context, socket, 'join', sessionRequestSchema, ({ sessionId }) =>
-    joinBoard(context, socket, sessionId),
-  );
+async function handleSync(
+  { database }: Context,
+  { data: { userId } }: ClientSocket,
+  { sessionId }: SessionRequest,
+): Promise<SyncResult> {
+  const { sequenceNumber } = await requireSessionRole(database, sessionId, userId, 'member');
+  return { sequenceNumber };
+}
 
-  registerRequestHandler(context, socket, 'leave', sessionRequestSchema, async ({ sessionId }) => {
-    await socket.leave(getSessionRoom(sessionId));
-    return {};
-  });
+async function handleAssign(
+  context: Context,
+  socket: ClientSocket,
+  request: AssignRequest,
+): Promise<WriteResult> {
+  const { event, result } = await applyAssign(context, socket.data.userId, request);
+  return { event, report: result };
+}
 
-  registerRequestHandler(
-    context,
-    socket,
-    'sync',
-    sessionRequestSchema,
-    async ({ sessionId }): Promise<SyncResult> => {
-      const { sequenceNumber } = await requireSessionRole(
-        context.database,
-        sessionId,
-        userId,
-        'member',
-      );
-      return { sequenceNumber };
-    },
-  );
+async function handleMove(
+  context: Context,
+  socket: ClientSocket,
+  request: MoveRequest,
+): Promise<WriteResult> {
+  const { event } = await applyMove(context, socket.data.userId, request);
+  return { event };
+}
 
-  registerRequestHandler(
-    context,
-    socket,
-    'assign',
-    assignRequestSchema,
-    async (request): Promise<WriteResult> => {
-      const { event, result } = await applyAssign(context, userId, request);
-      return { event, report: result };
-    },
-  );
-
-  registerRequestHandler(
-    context,
-    socket,
-    'move',
-    moveRequestSchema,
-    async (request): Promise<WriteResult> => {
-      const { event } = await applyMove(context, userId, request);
-      return { event };
-    },
-  );
-
-  for (const type of ['score', 'finish'] as const) {
-    registerRequestHandler(
-      context,
-      socket,
-      type,
-      scoreRequestSchema,
-      async (request): Promise<WriteResult> => {
-        const { event } = await applyScore(context, userId, type, request);
-        return { event };
-      },
-    );
-  }
+function createScoreHandler(type: 'score' | 'finish') {
+  return async (
+    context: Context,
+    socket: ClientSocket,
+    request: ScoreRequest,
+  ): Promise<WriteResult> => {
+    const { event } = await applyScore(context, socket.data.userId, type, request);
+    return { event };
+  };
 }
 
 export function registerSocketHandlers(
@@ -135,8 +119,18 @@ export function registerSocketHandlers(
     );
   });
 
+  const listeners = [
+    ['join', createRequestListener(context, sessionRequestSchema, handleJoin)],
+    ['leave', createRequestListener(context, sessionRequestSchema, handleLeave)],
+    ['sync', createRequestListener(context, sessionRequestSchema, handleSync)],
+    ['assign', createRequestListener(context, assignRequestSchema, handleAssign)],
+    ['move', createRequestListener(context, moveRequestSchema, handleMove)],
+    ['score', createRequestListener(context, scoreRequestSchema, createScoreHandler('score'))],
+    ['finish', createRequestListener(context, scoreRequestSchema, createScoreHandler('finish'))],
+  ] as const;
+
   server.on('connection', (socket) => {
     void socket.join([getUserRoom(socket.data.userId), getTokenRoom(socket.data.tokenHash)]);
-    registerBoardHandlers(context, socket);
+    for (const [eventName, listener] of listeners) socket.on(eventName, listener);
   });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../context.js';
 import { ApiError, describeError, StaleVersionError } from '../errors.js';
-import type { ClientEventName, ClientSocket } from './realtime.js';
+import type { ClientSocket } from './realtime.js';
 
 export function convertSocketError(context: Context, error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -13,20 +13,21 @@ function isCallback(value: unknown): value is (response: unknown) => void {
   return typeof value === 'function';
 }
 
-/** Rate-limits and validates `eventName`, and acknowledges it with `{ data }` or `{ error }`. */
-export function registerRequestHandler<Request extends { sessionId: string }>(
+/**
+ * Returns a listener that rate-limits and validates a request, and acknowledges it with `{ data }`
+ * or `{ error }`. It takes its socket from `this`, so that all sockets share one listener.
+ */
+export function createRequestListener<Request extends { sessionId: string }>(
   context: Context,
-  socket: ClientSocket,
-  eventName: ClientEventName,
   schema: z.ZodType<Request>,
-  handle: (request: Request) => Promise<object>,
-): void {
-  async function processRequest(input: unknown): Promise<object> {
+  handle: (context: Context, socket: ClientSocket, request: Request) => Promise<object>,
+) {
+  async function processRequest(socket: ClientSocket, input: unknown): Promise<object> {
     await context.rateLimiters.socketEvent.consume(socket.data.userId);
     const { data: request, error: validationError } = schema.safeParse(input);
     if (validationError) throw new ApiError('VALIDATION_FAILED', z.prettifyError(validationError));
     try {
-      return await handle(request);
+      return await handle(context, socket, request);
     } catch (error) {
       if (error instanceof StaleVersionError) {
         socket.emit('reject', {
@@ -39,14 +40,14 @@ export function registerRequestHandler<Request extends { sessionId: string }>(
     }
   }
 
-  socket.on(eventName, (...parameters) => {
+  return function (this: ClientSocket, ...parameters: unknown[]): void {
     const acknowledge = parameters.find(isCallback);
-    processRequest(parameters[0]).then(
+    processRequest(this, parameters[0]).then(
       (data) => acknowledge?.({ data }),
       (error: unknown) => {
         const apiError = convertSocketError(context, error);
         acknowledge?.({ error: apiError.toJSON() });
       },
     );
-  });
+  };
 }

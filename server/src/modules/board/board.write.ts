@@ -6,6 +6,7 @@ import { updateAutoFillDueAt } from '../planning/automaticCourts.js';
 import { rateFinishedGames } from '../rating/rating.service.js';
 import { replayChangedResults } from '../rating/replay.service.js';
 import { requireSessionRole } from '../session/session.access.js';
+import { cacheBoard, findCachedBoard } from './board.cache.js';
 import { diffBoards, findScoreOnlyGame } from './board.diff.js';
 import { createBoardEvent, type EventSource } from './board.event.js';
 import { incrementSequenceNumber, readBoard, saveBoardDiff } from './board.repository.js';
@@ -50,11 +51,9 @@ async function applyCommand<Result>(
 ): Promise<{ event: BoardEvent; result: Result }> {
   const { database } = transaction;
   const { sessionId, sequenceNumber } = source;
-  const cachedBoard = context.boardCache.get(sessionId);
   const previous =
-    cachedBoard?.sequenceNumber === sequenceNumber - 1
-      ? cachedBoard
-      : await readBoard(database, sessionId);
+    findCachedBoard(context.boardCache, sessionId, sequenceNumber - 1) ??
+    (await readBoard(database, sessionId));
 
   const now = context.clock.now();
   const draft = createDraft(previous);
@@ -71,8 +70,7 @@ async function applyCommand<Result>(
 
   const event = createBoardEvent(previous, next, source, now);
   transaction.afterCommit(() => {
-    if (next.session.status === 'closed') context.boardCache.delete(sessionId);
-    else context.boardCache.set(sessionId, next);
+    cacheBoard(context.boardCache, next);
     context.realtime.broadcast(event);
     notifyTurns(context, next, diff);
   });

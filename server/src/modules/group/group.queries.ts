@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { getOnlyRow, type Queryable } from '../../db/database.js';
 import { groups, guests, memberships, sessions, users } from '../../db/schema.js';
 import { readConsistently } from '../../db/transaction.js';
-import { readBoard } from '../board/board.repository.js';
+import { readCachedBoard } from '../board/board.cache.js';
 import { getPlayerStatus } from '../board/playerStatus.js';
 import { isLeaderRole, requireRole } from '../membership/membership.access.js';
 import { playerColumns } from '../player/player.queries.js';
@@ -50,7 +50,11 @@ export function listGroups(context: Context, userId: string): Promise<GroupSumma
         ...group,
         liveSession,
         playerStatus: liveSession?.isAttending
-          ? getPlayerStatus(await readBoard(database, liveSession.id), userId, context.clock.now())
+          ? getPlayerStatus(
+              await readCachedBoard(context.boardCache, database, liveSession),
+              userId,
+              context.clock.now(),
+            )
           : null,
         nextSession: groupSessions.find(({ status }) => status === 'published') ?? null,
       });

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { sendRequest } from '../harness/device.js';
 import { openBoard } from '../harness/fixtures.js';
 import { startCluster } from './cluster.js';
 
@@ -30,14 +29,8 @@ test('an event with nested dates arrives unchanged on the other process', async 
   const { first, second, club } = await startCluster();
   const leader = await openBoard(first, club);
   const viewer = await openBoard(second, club, 1);
-  const game = await leader.readGame(1);
 
-  const { event } = await sendRequest(leader.socket, 'finish', {
-    sessionId: club.liveSessionId,
-    gameId: game.id,
-    version: game.version,
-    payload: { scoreA: 21, scoreB: 15 },
-  });
+  const event = await leader.finishGame(1);
 
   expect(event.payload.games?.[0]?.finishedAt).toMatch(/^\d{4}-.*Z$/);
   await expect.poll(() => viewer.events).toEqual([event]);

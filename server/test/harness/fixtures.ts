@@ -53,6 +53,11 @@ export async function openBoard(server: ServerProcess, club: Club, memberIndex =
     events,
     readSnapshot,
     readGame: async (court: number) => getGameOnCourt(await readSnapshot(), court),
+    async finishGame(court: number) {
+      const { id: gameId, version } = getGameOnCourt(snapshot, court);
+      const payload = { scoreA: 21, scoreB: 15 };
+      return (await sendRequest(socket, 'finish', { sessionId, gameId, version, payload })).event;
+    },
     /** Continues from the score that the court had when the board was opened. */
     createScorer: (court: number) =>
       createScorer(socket, sessionId, getGameOnCourt(snapshot, court)),

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { sendRequest } from '../harness/device.js';
 import { expectAcknowledgedScores, scoreUntilFault } from '../harness/durability.js';
 import { openBoard } from '../harness/fixtures.js';
 import { startDeployment } from './deployment.js';
@@ -16,14 +15,8 @@ test('SIGKILL in the middle of a game loses no acknowledged score', async () => 
 test('SIGKILL straight after a finish keeps the result, the queue and the ratings', async () => {
   const { server, club, database, restartServer } = await startDeployment();
   const device = await openBoard(server, club);
-  const game = await device.readGame(1);
 
-  const { event } = await sendRequest(device.socket, 'finish', {
-    sessionId: club.liveSessionId,
-    gameId: game.id,
-    version: game.version,
-    payload: { scoreA: 21, scoreB: 15 },
-  });
+  const event = await device.finishGame(1);
   await server.stop('SIGKILL');
 
   const snapshot = await (await openBoard(await restartServer(), club)).readSnapshot();

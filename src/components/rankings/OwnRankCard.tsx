@@ -18,6 +18,7 @@ export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: Rankin
   const index = rows.findIndex(({ player }) => player.id === userId);
   const row = rows[index];
   if (!row) return null;
+  const change = Math.round(row.ratingChange);
 
   return (
     <Card accessible testID="own-rank" tone="highlight" style={styles.card}>
@@ -45,9 +46,15 @@ export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: Rankin
           <Text variant="caption" color="textSecondary">
             {describeRecord(row)}
           </Text>
-          <Text variant="small" color={Math.round(row.ratingChange) < 0 ? 'danger' : 'success'}>
-            {t(`rankings.own.change.${scope}`, { change: formatSigned(row.ratingChange) })}
-          </Text>
+          {change === 0 ? (
+            <Text variant="small" color="textSecondary">
+              {t('rankings.own.noChange')}
+            </Text>
+          ) : (
+            <Text variant="small" color={change < 0 ? 'danger' : 'success'}>
+              {t(`rankings.own.change.${scope}`, { change: formatSigned(change) })}
+            </Text>
+          )}
         </View>
       </View>
     </Card>

@@ -29,7 +29,7 @@ function Side({ userIds, roster, isTrailing, isDimmed, ratingChange }: SideProps
         <View key={userId} style={[styles.player, isTrailing && styles.trailingPlayer]}>
           {!isCompact && <GradeBadge size={20} grade={roster[userId]?.grade ?? null} />}
           <Text
-            variant="label"
+            variant={isCompact ? 'caption' : 'label'}
             weight={isDimmed ? 'regular' : 'semibold'}
             color={userId === ownId ? 'primary' : isDimmed ? 'textMuted' : 'text'}
             align={align}

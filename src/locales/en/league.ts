@@ -73,7 +73,7 @@ export const league = {
   },
   standings: {
     players: 'Players',
-    teamNote: '2 points a game won; point difference breaks ties.',
+    teamNote: 'A win earns 2 points; +/− breaks ties.',
     leaguePoints_one: '{{count}} point',
     leaguePoints_other: '{{count}} points',
     final: 'Final standings',

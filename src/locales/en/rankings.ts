@@ -30,6 +30,7 @@ export const rankings = {
   own: {
     title: 'Your rank',
     sharedTitle: 'Your joint rank',
+    noChange: 'No change',
     change: {
       season: '{{change}} this season',
       session: '{{change}} this session',

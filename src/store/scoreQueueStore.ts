@@ -3,18 +3,17 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { i18n } from '@/locales';
-import type { Score } from '@/utils/scoring';
 
 import type { Game } from './board/boardReducer';
 import {
-  enqueueEntry,
-  getDisplayedScore,
+  enqueueTap,
   listGameEntries,
   removeEntries,
   resolveConflict,
   scoreEntrySchema,
   type ScoreConflict,
   type ScoreEntry,
+  type ScoreTap,
 } from './board/scoreQueue';
 import { createAccountStore } from './createAccountStore';
 import { showToast } from './overlays';
@@ -37,36 +36,15 @@ function updateQueue(getNextValue: (queue: ScoreEntry[]) => ScoreEntry[]) {
     .catch(() => showToast(i18n.t('score.storageFailed'), { tone: 'error' }));
 }
 
-/** `getNextScore` receives the displayed score, so that taps between two renders all count. */
 export function queueScore(
   sessionId: string,
   game: Game,
   type: ScoreEntry['type'],
-  getNextScore: (score: Score) => Score,
+  getNextScore: ScoreTap['getNextScore'],
 ) {
-  updateQueue((queue) => {
-    const { scoreA, scoreB, isEndPending } = getDisplayedScore(
-      game,
-      listGameEntries(queue, game.id).at(-1),
-    );
-    const previousScore = { scoreA, scoreB };
-    const nextScore = getNextScore(previousScore);
-    if (
-      isEndPending ||
-      game.status !== 'onCourt' ||
-      Math.min(nextScore.scoreA, nextScore.scoreB) < 0
-    )
-      return queue;
-    return enqueueEntry(queue, {
-      id: randomUUID(),
-      type,
-      sessionId,
-      gameId: game.id,
-      previousScore,
-      nextScore,
-      sentVersion: null,
-    });
-  });
+  updateQueue((queue) =>
+    enqueueTap(queue, { id: randomUUID(), type, sessionId, game, getNextScore }),
+  );
 }
 
 /** Takes back a winning point or a finish that has not left the phone. */

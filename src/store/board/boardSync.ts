@@ -143,6 +143,7 @@ export function createBoardSync({
   async function checkSequenceNumber(sessionId: string, subscription: Subscription) {
     try {
       const { sequenceNumber } = await sendRequest('sync', { sessionId });
+      if (!subscription.isCurrent) return;
       const board = getBoard(sessionId);
       if (!board || sequenceNumber > board.sequenceNumber) return await loadSnapshot(sessionId);
       setBoard(sessionId, { ...board, confirmedAt: Date.now() });

@@ -29,7 +29,7 @@ export function removeEntries(queue: ScoreEntry[], entries: ScoreEntry[]): Score
 }
 
 /** A tap that returns to the `previousScore` of an unsent entry cancels it and the later ones. */
-export function enqueueEntry(queue: ScoreEntry[], entry: ScoreEntry): ScoreEntry[] {
+function enqueueEntry(queue: ScoreEntry[], entry: ScoreEntry): ScoreEntry[] {
   const entries = listGameEntries(queue, entry.gameId);
   const undoneIndex = entries.findIndex(
     ({ sentVersion, previousScore }) =>
@@ -69,6 +69,32 @@ export function getDisplayedScore(game: Game, lastEntry: ScoreEntry | undefined)
   };
 }
 
+export interface ScoreTap extends Pick<ScoreEntry, 'id' | 'type' | 'sessionId'> {
+  game: Game;
+  /** Receives the displayed score, so that taps between two renders all count. */
+  getNextScore: (score: Score) => Score;
+}
+
+/** Ignores a tap on a game that is over, and one that would make a score negative. */
+export function enqueueTap(
+  queue: ScoreEntry[],
+  { game, getNextScore, ...tap }: ScoreTap,
+): ScoreEntry[] {
+  const lastEntry = listGameEntries(queue, game.id).at(-1);
+  const { scoreA, scoreB, isEndPending } = getDisplayedScore(game, lastEntry);
+  const previousScore = { scoreA, scoreB };
+  const nextScore = getNextScore(previousScore);
+  const isOver = isEndPending || game.status !== 'onCourt';
+  if (isOver || Math.min(nextScore.scoreA, nextScore.scoreB) < 0) return queue;
+  return enqueueEntry(queue, {
+    ...tap,
+    gameId: game.id,
+    previousScore,
+    nextScore,
+    sentVersion: null,
+  });
+}
+
 export type ScoreStep =
   | { type: 'send'; version: number }
   /** The board already shows the result of these entries. */
@@ -89,22 +115,16 @@ export function planScoreStep(
     return isSameResult ? { type: 'drop', entries } : { type: 'discard' };
   }
 
-  const askStep: ScoreStep = {
-    type: 'ask',
-    boardScore: { scoreA: game.scoreA, scoreB: game.scoreB },
-    phoneScore,
-  };
-  if (isSameScore(game, firstEntry.previousScore)) {
-    // An earlier attempt may have been applied, and then undone by someone else.
-    const mayBeUndone = firstEntry.sentVersion !== null && game.version > firstEntry.sentVersion;
-    return mayBeUndone ? askStep : { type: 'send', version: game.version };
-  }
+  // An earlier attempt may have been applied, and then undone by someone else.
+  const mayBeUndone = firstEntry.sentVersion !== null && game.version > firstEntry.sentVersion;
+  if (isSameScore(game, firstEntry.previousScore) && !mayBeUndone)
+    return { type: 'send', version: game.version };
 
   const appliedIndex = entries.findIndex(
     ({ type, nextScore }) => type === 'score' && isSameScore(game, nextScore),
   );
   return appliedIndex === -1
-    ? askStep
+    ? { type: 'ask', boardScore: { scoreA: game.scoreA, scoreB: game.scoreB }, phoneScore }
     : { type: 'drop', entries: entries.slice(0, appliedIndex + 1) };
 }
 

@@ -43,6 +43,7 @@ export function createScoreSender({
   onDiscard,
 }: ScoreSenderOptions) {
   let isFlushing = false;
+  let isFlushRequested = false;
 
   const findGame = ({ sessionId, gameId }: ScoreEntry) => sync.getBoard(sessionId)?.games[gameId];
 
@@ -78,7 +79,10 @@ export function createScoreSender({
     try {
       const { event } = await sendRequest(type, { sessionId, gameId, version, payload: nextScore });
       sync.handleEvent(event);
-      await removeApplied(sessionId, [entry]);
+      // After a gap the board can skip this event. The entry then stays until the snapshot shows
+      // its score, or the next tap would start from the previous one.
+      const isShown = (findGame(entry)?.version ?? 0) >= event.version;
+      if (isShown) await removeApplied(sessionId, [entry]);
     } catch (error) {
       if (getErrorCode(error) === 'STALE_VERSION') {
         // This attempt was certainly not applied; only an earlier one may have been.
@@ -118,18 +122,19 @@ export function createScoreSender({
     return true;
   }
 
-  let isFlushRequested = false;
-
   return {
     async flush() {
       isFlushRequested = true;
       if (isFlushing) return;
       isFlushing = true;
-      while (isFlushRequested) {
-        isFlushRequested = false;
-        if (await runNextStep()) isFlushRequested = true;
+      try {
+        while (isFlushRequested) {
+          isFlushRequested = false;
+          if (await runNextStep()) isFlushRequested = true;
+        }
+      } finally {
+        isFlushing = false;
       }
-      isFlushing = false;
     },
 
     async discardSession(sessionId: string, error: unknown) {

@@ -4,6 +4,11 @@ import { createRequestSender, createSocket } from '@/services/socket';
 
 /** A connection that returns within this time is a blip, and is not shown as offline. */
 const OFFLINE_GRACE_MS = 2000;
+/**
+ * A ping timeout follows 9 s of silence, and also every return from the background, where timers
+ * stop. This leaves time for one reconnection, and reports a dead link within 10 s.
+ */
+const PING_TIMEOUT_GRACE_MS = 900;
 const HANDSHAKE_RETRY_MS = 3000;
 
 interface SocketLinkOptions {
@@ -27,9 +32,9 @@ export function createSocketLink({
   let handshakeTimer: ReturnType<typeof setTimeout> | undefined;
   let stopWatchingNetwork: (() => void) | undefined;
 
-  function startGracePeriod() {
+  function startGracePeriod(durationMs: number) {
     clearTimeout(graceTimer);
-    graceTimer = setTimeout(() => onOfflineChange(true), OFFLINE_GRACE_MS);
+    graceTimer = setTimeout(() => onOfflineChange(true), durationMs);
   }
 
   function reconnect() {
@@ -44,13 +49,13 @@ export function createSocketLink({
 
   socket.on('disconnect', (reason) => {
     onConnectedChange(false);
-    if (reason === 'ping timeout') onOfflineChange(true);
-    else startGracePeriod();
+    startGracePeriod(reason === 'ping timeout' ? PING_TIMEOUT_GRACE_MS : OFFLINE_GRACE_MS);
     // The server disconnects a user whose access has changed, and the client does not retry that.
     if (reason === 'io server disconnect') socket.connect();
   });
 
   socket.on('connect_error', (error) => {
+    clearTimeout(handshakeTimer);
     if (error.message === 'UNAUTHENTICATED') onUnauthenticated();
     // Nor does it retry a handshake that the server refused, as when its database is down.
     else if (!socket.active)
@@ -65,7 +70,7 @@ export function createSocketLink({
     }),
 
     open() {
-      startGracePeriod();
+      startGracePeriod(OFFLINE_GRACE_MS);
       if (onlineManager.isOnline()) socket.connect();
       stopWatchingNetwork = onlineManager.subscribe((isOnline) =>
         isOnline ? reconnect() : socket.disconnect(),

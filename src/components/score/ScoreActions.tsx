@@ -102,15 +102,13 @@ export function ScoreActions(props: ScoreActionsProps) {
       confirmLabel: t('score.finishEarly.confirm'),
       cancelLabel: t('score.finishEarly.cancel'),
     });
-    if (isConfirmed) finishGame(score);
+    // Points may have been scored while the confirmation was open.
+    if (isConfirmed) finishGame((currentScore) => currentScore);
   }
 
-  function finishGame({ scoreA, scoreB }: Score) {
+  function finishGame(getFinalScore: (currentScore: Score) => Score) {
     setIsTyping(false);
-    queueScore(sessionId, getBoard(sessionId)?.games[game.id] ?? game, 'finish', () => ({
-      scoreA,
-      scoreB,
-    }));
+    queueScore(sessionId, getBoard(sessionId)?.games[game.id] ?? game, 'finish', getFinalScore);
   }
 
   return (
@@ -135,7 +133,7 @@ export function ScoreActions(props: ScoreActionsProps) {
           labelB={namesB}
           rules={game}
           submitLabel={t('score.form.submit')}
-          onSubmit={finishGame}
+          onSubmit={(typedScore) => finishGame(() => typedScore)}
           onClose={() => setIsTyping(false)}
         />
       )}

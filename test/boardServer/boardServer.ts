@@ -5,14 +5,24 @@ import { Server, type Socket } from 'socket.io';
 
 import type { Schemas } from '@/services/api/types';
 import type { SocketOperations } from '@/services/socket';
+import { formatScore } from '@/utils/scoring';
 import { buildSnapshot, type SnapshotOptions } from '@test/buildBoard';
 
 import { createBoardModel, type OperationName } from './boardModel';
 import { RefusalError } from './boardRules';
 import { listenOnLoopback, startNetworkProxy } from './networkProxy';
 
+// Engine.IO takes its heartbeat timers from this module, which Jest's fake timers do not replace.
+jest.mock('timers', () => ({
+  ...jest.requireActual('timers'),
+  setTimeout: (callback: () => void, delayMs: number) => setTimeout(callback, delayMs),
+  clearTimeout: (timer: NodeJS.Timeout) => clearTimeout(timer),
+}));
+
 const OPERATION_NAMES = ['join', 'leave', 'sync', 'assign', 'move', 'score', 'finish'] as const;
 const TIME_STEP_MS = 100;
+const OFFLINE_DETECTION_MS = 2000;
+const MAX_RECONNECTION_MS = 5000;
 /** Loopback delivers in one turn of the event loop, so this many quiet turns mean an idle link. */
 const IDLE_TURN_COUNT = 12;
 
@@ -91,6 +101,17 @@ export async function startBoardServer(snapshotOptions?: SnapshotOptions) {
     }
   }
 
+  /** With no argument, only delivers the messages that are in transit and their answers. */
+  async function advanceTime(durationMs = 0) {
+    await act(deliverMessages);
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+      await act(async () => {
+        jest.advanceTimersByTime(Math.min(TIME_STEP_MS, durationMs - elapsedMs));
+        await deliverMessages();
+      });
+    }
+  }
+
   closeFunctions.push(async () => {
     proxy.close();
     io.disconnectSockets(true);
@@ -107,19 +128,26 @@ export async function startBoardServer(snapshotOptions?: SnapshotOptions) {
     emit: (name: string, payload: object) => void io.emit(name, payload),
     /** As the real server does when a user's access changes. */
     disconnectSockets: () => io.disconnectSockets(),
+    getScore: (gameId?: string) => formatScore(model.getGame(gameId)),
     getSocketCount: () => io.sockets.sockets.size,
     getRequests: (name: OperationName) =>
       requests.flatMap((entry) => (entry.name === name ? [entry.request] : [])),
+    advanceTime,
 
-    /** With no argument, only delivers the messages that are in transit and their answers. */
-    async advanceTime(durationMs = 0) {
-      await act(deliverMessages);
-      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
-        await act(async () => {
-          jest.advanceTimersByTime(Math.min(TIME_STEP_MS, durationMs - elapsedMs));
-          await deliverMessages();
-        });
+    /** Cuts the link for long enough that the app shows it. */
+    async goOffline() {
+      proxy.setLinkState('down');
+      await advanceTime(OFFLINE_DETECTION_MS);
+    },
+
+    /** Restores the link and waits out the app's longest reconnection delay, at most. */
+    async goOnline() {
+      proxy.setLinkState('up');
+      for (let elapsedMs = 0; elapsedMs <= MAX_RECONNECTION_MS; elapsedMs += TIME_STEP_MS) {
+        await advanceTime(TIME_STEP_MS);
+        if (io.sockets.sockets.size > 0) return;
       }
+      throw new Error(`The app did not reconnect within timeoutMs=${MAX_RECONNECTION_MS}`);
     },
   };
 }

@@ -57,8 +57,10 @@ test('the board of a leader', async ({ createUser, openDevice, server }) => {
   await finger.moveTo({ ...(await getCenter(getEmptySlot(page, 4))), x: 130 });
   await page.screenshot({ path: 'screenshots/board-dragging.png' });
   await finger.drop();
-  await tapButton(page, /^Waiting/);
-  await captureScreen(page, 'board-queue-expanded', 'Nobody is resting.');
+  await getTag(page, 'Grace').tap();
+  await tapButton(page, 'Rest here');
+  await tapButton(page, 'Resting 1');
+  await captureScreen(page, 'board-queue-expanded', 'Grace');
   await tapButton(page, 'More options');
   await captureScreen(page, 'board-menu', 'Close session');
   await tapButton(page, /^Close$/);

@@ -89,7 +89,7 @@ export const board = {
     waited_other: 'waited {{count}} minutes',
     minutes: '{{minutes}}m',
     nobodyWaiting: 'Nobody is waiting. Checked-in players queue here.',
-    nobodyResting: 'Nobody is resting.',
+    
   },
   status: {
     resting: 'Rest',

@@ -81,7 +81,7 @@ interface CourtHeaderProps {
 
 export function CourtHeader({ sessionId, court, game, isOwnGame }: CourtHeaderProps) {
   const { t } = useTranslation();
-  const { canManage } = useBoardAccess(sessionId);
+  const { isLive, canManage } = useBoardAccess(sessionId);
   const fixture = useBoardValue(sessionId, (board) => game && describeFixture(board, game));
   const startedAt = game?.status === 'onCourt' ? game.startedAt : null;
 
@@ -95,7 +95,7 @@ export function CourtHeader({ sessionId, court, game, isOwnGame }: CourtHeaderPr
       >
         {t('board.court', { court })}
       </Text>
-      {!game && <CourtPill tone="success" label={t('board.free')} />}
+      {!game && isLive && <CourtPill tone="success" label={t('board.free')} />}
       {isOwnGame && !fixture && <CourtPill tone="primary" label={t('board.tapToScore')} />}
       {startedAt ? (
         <>

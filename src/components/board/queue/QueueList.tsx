@@ -17,7 +17,7 @@ const NO_USER_IDS: string[] = [];
 
 export type QueueRow =
   | { type: 'waiting' | 'resting'; userIds: string[]; firstIndex: number }
-  | { type: 'nobodyWaiting' | 'restingHeader' | 'nobodyResting' };
+  | { type: 'nobodyWaiting' | 'restingHeader' };
 
 function buildRows(type: 'waiting' | 'resting', userIds: string[]): QueueRow[] {
   return Array.from({ length: Math.ceil(userIds.length / COLUMN_COUNT) }, (_, rowIndex) => {
@@ -59,10 +59,7 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
     ...(waitingUserIds.length > 0
       ? buildRows('waiting', waitingUserIds)
       : [{ type: 'nobodyWaiting' } as const]),
-    { type: 'restingHeader' },
-    ...(restingUserIds.length > 0
-      ? buildRows('resting', restingUserIds)
-      : [{ type: 'nobodyResting' } as const]),
+    ...(restingUserIds.length > 0 ? [{ type: 'restingHeader' } as const] : []), ...buildRows('resting', restingUserIds),
   ];
 
   function renderRow(row: QueueRow) {
@@ -90,7 +87,7 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
           </Text>
         ) : (
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {t(`board.queue.${row.type}`)}
+            {t('board.queue.nobodyWaiting')}
           </Text>
         )}
       </View>

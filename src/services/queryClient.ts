@@ -6,7 +6,7 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ApiError, isConnectionError, isRefusal } from './api/errors';
 import { getAccountKey } from './storage';
@@ -34,15 +34,15 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persistedClientShape = z.object({
-  timestamp: z.number(),
-  buster: z.string(),
-  clientState: z.object({
-    queries: z.array(z.object({ queryHash: z.string(), state: z.object({}) })),
+const persistedClientShape = v.object({
+  timestamp: v.number(),
+  buster: v.string(),
+  clientState: v.object({
+    queries: v.array(v.object({ queryHash: v.string(), state: v.object({}) })),
   }),
 });
-const persistedClientSchema = z.custom<PersistedClient>(
-  (value) => persistedClientShape.safeParse(value).success,
+const persistedClientSchema = v.custom<PersistedClient>((value) =>
+  v.is(persistedClientShape, value),
 );
 
 /** Restores the account's cached responses and keeps saving them until the result is called. */
@@ -57,7 +57,7 @@ export async function persistQueries(accountId: string): Promise<() => void> {
       removeItem: (key) => AsyncStorage.removeItem(key),
     },
     serialize: (client) => JSON.stringify(omitErrors(client)),
-    deserialize: (json) => persistedClientSchema.parse(JSON.parse(json)),
+    deserialize: (json) => v.parse(persistedClientSchema, JSON.parse(json)),
   });
   const options = {
     queryClient,

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createStoredValue } from './storage';
 
-const storedScore = createStoredValue('score', { version: 2, schema: z.number() });
+const storedScore = createStoredValue('score', { version: 2, schema: v.number() });
 
 test('reads back what it wrote', async () => {
   await storedScore.write(21);

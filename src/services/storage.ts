@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 export interface StoredValueOptions<Value> {
   /** Raise it when `schema` changes meaning: a value stored under another version is ignored. */
   version: number;
-  schema: z.ZodType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
 }
 
 /** A `queue` holds unsent work and survives an expired token; a `cache` does not. */
@@ -28,13 +28,13 @@ export function createStoredValue<Value>(
   key: string,
   { version, schema }: StoredValueOptions<Value>,
 ) {
-  const envelopeSchema = z.object({ version: z.literal(version), value: schema });
+  const envelopeSchema = v.object({ version: v.literal(version), value: schema });
   return {
     /** Resolves with null when the value is missing, unreadable, invalid or of another version. */
     async read(): Promise<Value | null> {
       try {
         const json = await AsyncStorage.getItem(key);
-        return json === null ? null : envelopeSchema.parse(JSON.parse(json)).value;
+        return json === null ? null : v.parse(envelopeSchema, JSON.parse(json)).value;
       } catch {
         return null;
       }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { callApi } from '@/services/api/client';
 import { queryClient } from '@/services/queryClient';
@@ -10,7 +10,7 @@ import { failWithNetworkError, respondWithError } from '@test/stubApi';
 import { expireToken, restoreAuth, signIn, signOut, useAuthStore } from './auth';
 import { createAccountStore } from './createAccountStore';
 
-const listOptions = { version: 1, schema: z.array(z.string()), initialValue: [] };
+const listOptions = { version: 1, schema: v.array(v.string()), initialValue: [] };
 const queue = createAccountStore({ ...listOptions, name: 'testQueue', kind: 'queue' });
 const cache = createAccountStore({ ...listOptions, name: 'testCache', kind: 'cache' });
 

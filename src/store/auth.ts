@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { i18n } from '@/locales';
@@ -10,13 +10,13 @@ import { clearAccountStorage, createStoredValue, type AccountDataKind } from '@/
 
 import { dismissOverlays, showToast } from './overlays';
 
-const accountSchema = z.object({
-  token: z.string(),
-  userId: z.string(),
-  isProfileComplete: z.boolean(),
+const accountSchema = v.object({
+  token: v.string(),
+  userId: v.string(),
+  isProfileComplete: v.boolean(),
 });
 
-export type Account = z.infer<typeof accountSchema>;
+export type Account = v.InferOutput<typeof accountSchema>;
 
 interface AuthState {
   /** False until the stored account has been read. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '@/locales';
 import { callApi } from '@/services/api/client';
@@ -12,19 +12,19 @@ import { showToast } from './overlays';
 
 export const FEEDBACK_CATEGORIES = ['suggestion', 'bug', 'other'] as const;
 
-const unsentFeedbackSchema = z.object({
+const unsentFeedbackSchema = v.object({
   /** The server stores each id once, which makes a repeated request harmless. */
-  id: z.string(),
-  category: z.enum(FEEDBACK_CATEGORIES),
-  message: z.string(),
-  createdAt: z.string(),
+  id: v.string(),
+  category: v.picklist(FEEDBACK_CATEGORIES),
+  message: v.string(),
+  createdAt: v.string(),
   /** A `refused` entry is not sent again; it stays until the user edits or deletes it. */
-  status: z.enum(['queued', 'refused']),
+  status: v.picklist(['queued', 'refused']),
   /** The server's error code for the latest attempt. */
-  errorCode: z.string().nullable(),
+  errorCode: v.nullable(v.string()),
 });
 
-export type UnsentFeedback = z.infer<typeof unsentFeedbackSchema>;
+export type UnsentFeedback = v.InferOutput<typeof unsentFeedbackSchema>;
 export type FeedbackDraft = Pick<UnsentFeedback, 'category' | 'message'>;
 
 /** Oldest first. */
@@ -32,7 +32,7 @@ export const feedbackQueueStore = createAccountStore<UnsentFeedback[]>({
   name: 'feedback',
   kind: 'queue',
   version: 1,
-  schema: z.array(unsentFeedbackSchema),
+  schema: v.array(unsentFeedbackSchema),
   initialValue: [],
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { i18n } from '@/locales';
@@ -22,7 +22,7 @@ export const scoreQueueStore = createAccountStore<ScoreEntry[]>({
   name: 'scores',
   kind: 'queue',
   version: 1,
-  schema: z.array(scoreEntrySchema),
+  schema: v.array(scoreEntrySchema),
   initialValue: [],
 });
 

@@ -1,16 +1,17 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { countCharacters, normalizeText } from './text';
 
 /** Typed text, trimmed and normalised, whose length is counted as the server counts it. */
 export function createTextSchema(minLength: number, maxLength: number, message: string) {
-  return z
-    .string()
-    .overwrite(normalizeText)
-    .refine(
+  return v.pipe(
+    v.string(),
+    v.transform(normalizeText),
+    v.check(
       (text) => countCharacters(text) >= minLength && countCharacters(text) <= maxLength,
       message,
-    );
+    ),
+  );
 }
 
 export const CODE_LENGTH = 6;

@@ -1,26 +1,30 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button, ErrorBanner, FormTextField } from '@/components/ui';
 import { useRequestCode } from '@/hooks/useSignIn';
 import { i18n } from '@/locales';
 import { getErrorCode, isConnectionError } from '@/services/api/errors';
 
-const emailFormSchema = z.object({
-  email: z
-    .string()
-    .overwrite((email) => email.replace(/\s/g, '').toLowerCase())
-    .pipe(z.email(i18n.t('auth.emailInvalid'))),
+/** Catches typing mistakes. The server applies the full rule. */
+const EMAIL_PATTERN = /^[^@]+@[^@]+\.[a-z]{2,}$/;
+
+const emailFormSchema = v.object({
+  email: v.pipe(
+    v.string(),
+    v.transform((email) => email.replace(/\s/g, '').toLowerCase()),
+    v.regex(EMAIL_PATTERN, i18n.t('auth.emailInvalid')),
+  ),
 });
 
 export function EmailForm() {
   const { t } = useTranslation();
   const requestCode = useRequestCode();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: valibotResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
 

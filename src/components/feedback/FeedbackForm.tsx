@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   Button,
@@ -26,8 +26,8 @@ import { createTextSchema } from '@/utils/validation';
 
 const MESSAGE_LENGTH = { min: 10, max: 2000 };
 
-const feedbackSchema = z.object({
-  category: z.enum(FEEDBACK_CATEGORIES),
+const feedbackSchema = v.object({
+  category: v.picklist(FEEDBACK_CATEGORIES),
   message: createTextSchema(
     MESSAGE_LENGTH.min,
     MESSAGE_LENGTH.max,
@@ -43,7 +43,7 @@ interface FeedbackFormProps {
 export function FeedbackForm({ editedEntry }: FeedbackFormProps) {
   const { t } = useTranslation();
   const { control, formState, handleSubmit, reset } = useForm<FeedbackDraft>({
-    resolver: zodResolver(feedbackSchema),
+    resolver: valibotResolver(feedbackSchema),
     defaultValues: {
       category: editedEntry?.category ?? 'suggestion',
       message: editedEntry?.message ?? '',

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   Button,
@@ -27,20 +27,20 @@ const MAX_NAME_LENGTH = 40;
 const MAX_COURT_COUNT = 20;
 const DEFAULT_COURT_COUNT = 3;
 
-const groupFormSchema = z.object({
+const groupFormSchema = v.object({
   name: createTextSchema(
     2,
     MAX_NAME_LENGTH,
     i18n.t('groups.form.nameInvalid', { max: MAX_NAME_LENGTH }),
   ),
-  courtCount: z.number(),
+  courtCount: v.number(),
 });
 
 /** Edits `group`, or creates a group when there is none. */
 export function GroupEditor({ group }: { group?: GroupDetail }) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(groupFormSchema),
+    resolver: valibotResolver(groupFormSchema),
     defaultValues: {
       name: group?.name ?? '',
       courtCount: group?.courtCount ?? DEFAULT_COURT_COUNT,

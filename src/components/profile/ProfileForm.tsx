@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   Field,
@@ -21,10 +21,10 @@ const MAX_NAME_LENGTH = 20;
 const GENDERS = ['M', 'F', 'unspecified'] as const;
 const GRADES = ['A', 'B', 'C', 'D', 'E'] as const;
 
-const profileSchema = z.object({
+const profileSchema = v.object({
   displayName: createTextSchema(2, MAX_NAME_LENGTH, i18n.t('auth.profile.displayNameInvalid')),
-  gender: z.enum(GENDERS),
-  grade: z.enum(GRADES, i18n.t('auth.profile.gradeRequired')),
+  gender: v.picklist(GENDERS),
+  grade: v.picklist(GRADES, i18n.t('auth.profile.gradeRequired')),
 });
 
 /** The state of a `ProfileForm`. The caller renders the submit button with `handleSubmit`. */
@@ -32,7 +32,7 @@ export function useProfileForm(
   player?: Pick<Player, 'displayName' | 'gender' | 'grade'>,
 ): UseFormReturn<Profile> {
   return useForm<Profile>({
-    resolver: zodResolver(profileSchema),
+    resolver: valibotResolver(profileSchema),
     defaultValues: {
       displayName: player?.displayName ?? '',
       gender: player?.gender ?? 'unspecified',

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BottomSheet, Button, ErrorBanner, FormTextField, Text } from '@/components/ui';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
@@ -15,7 +15,7 @@ import { getSeasonName } from './describeRanking';
 
 const MAX_NAME_LENGTH = 30;
 
-const seasonFormSchema = z.object({
+const seasonFormSchema = v.object({
   name: createTextSchema(
     0,
     MAX_NAME_LENGTH,
@@ -37,7 +37,10 @@ export function NewSeasonSheet({
   onClose,
 }: NewSeasonSheetProps) {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(seasonFormSchema), defaultValues: { name: '' } });
+  const form = useForm({
+    resolver: valibotResolver(seasonFormSchema),
+    defaultValues: { name: '' },
+  });
   const { isDirty } = form.formState;
   const startSeason = useStartSeason(groupId, (season) => {
     showToast(t('rankings.newSeason.started', { season: getSeasonName(season) }));

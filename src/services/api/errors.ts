@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '@/locales';
 import { errors } from '@/locales/en/errors';
@@ -22,15 +22,16 @@ export class ApiError extends Error {
   }
 }
 
-const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+const errorBodySchema = v.object({ code: v.string(), message: v.string() });
 
 function isErrorCode(code: string): code is ErrorCode {
   return Object.hasOwn(errors.codes, code);
 }
 
 export function toServerFailure(status: number, body: unknown): ApiFailure {
-  const { code = '', message = 'Unrecognised error body' } =
-    errorBodySchema.safeParse(body).data ?? {};
+  const { code, message } = v.is(errorBodySchema, body)
+    ? body
+    : { code: '', message: 'Unrecognised error body' };
   return { kind: 'server', status, code: isErrorCode(code) ? code : null, message };
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createStoredValue, getAccountKey } from '@/services/storage';
 
@@ -12,53 +12,53 @@ export interface BoardCache {
 
 const MAX_CACHED_BOARDS = 4;
 
-const idsSchema = z.array(z.string());
+const idsSchema = v.array(v.string());
 
 // Checks the containers and the fields that the offline board computes with.
-const boardShape = z.object({
-  sequenceNumber: z.number(),
-  clockOffsetMs: z.number(),
-  confirmedAt: z.number(),
-  role: z.string(),
-  groupName: z.string(),
-  session: z.object({
-    id: z.string(),
-    status: z.string(),
-    courts: z.array(z.number()),
-    startsAt: z.iso.datetime(),
-    endsAt: z.iso.datetime(),
+const boardShape = v.object({
+  sequenceNumber: v.number(),
+  clockOffsetMs: v.number(),
+  confirmedAt: v.number(),
+  role: v.string(),
+  groupName: v.string(),
+  session: v.object({
+    id: v.string(),
+    status: v.string(),
+    courts: v.array(v.number()),
+    startsAt: v.pipe(v.string(), v.isoTimestamp()),
+    endsAt: v.pipe(v.string(), v.isoTimestamp()),
   }),
-  players: z.record(
-    z.string(),
-    z.object({
-      id: z.string(),
-      displayName: z.string().nullable(),
-      gender: z.enum(['M', 'F', 'unspecified']),
+  players: v.record(
+    v.string(),
+    v.object({
+      id: v.string(),
+      displayName: v.nullable(v.string()),
+      gender: v.picklist(['M', 'F', 'unspecified']),
     }),
   ),
-  attendances: z.record(
-    z.string(),
-    z.object({ userId: z.string(), state: z.string(), waitingSince: z.string() }),
+  attendances: v.record(
+    v.string(),
+    v.object({ userId: v.string(), state: v.string(), waitingSince: v.string() }),
   ),
-  games: z.record(
-    z.string(),
-    z.object({
-      id: z.string(),
+  games: v.record(
+    v.string(),
+    v.object({
+      id: v.string(),
       sideA: idsSchema,
       sideB: idsSchema,
-      scoreA: z.number(),
-      scoreB: z.number(),
-      targetPoints: z.number(),
-      version: z.number(),
+      scoreA: v.number(),
+      scoreB: v.number(),
+      targetPoints: v.number(),
+      version: v.number(),
     }),
   ),
-  teams: z.array(z.object({ id: z.string(), name: z.string(), memberIds: idsSchema })),
-  queue: z.object({
+  teams: v.array(v.object({ id: v.string(), name: v.string(), memberIds: idsSchema })),
+  queue: v.object({
     waitingUserIds: idsSchema,
-    estimatedStartTimes: z.record(z.string(), z.string()),
+    estimatedStartTimes: v.record(v.string(), v.string()),
   }),
 });
-const boardSchema = z.custom<Board>((value) => boardShape.safeParse(value).success);
+const boardSchema = v.custom<Board>((value) => v.is(boardShape, value));
 
 /** Keeps the account's most recently used boards, one storage entry each. */
 export function createBoardCache(accountId: string, isAccountOpen: () => boolean): BoardCache {

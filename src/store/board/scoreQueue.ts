@@ -1,24 +1,24 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getWinningSide, isSameScore, type Score, type Side } from '@/utils/scoring';
 
 import type { Game } from './boardReducer';
 
-const scoreSchema = z.object({ scoreA: z.number(), scoreB: z.number() });
+const scoreSchema = v.object({ scoreA: v.number(), scoreB: v.number() });
 
-export const scoreEntrySchema = z.object({
-  id: z.string(),
-  type: z.enum(['score', 'finish']),
-  sessionId: z.string(),
-  gameId: z.string(),
+export const scoreEntrySchema = v.object({
+  id: v.string(),
+  type: v.picklist(['score', 'finish']),
+  sessionId: v.string(),
+  gameId: v.string(),
   previousScore: scoreSchema,
   nextScore: scoreSchema,
   /** The game version of the latest attempt that may have reached the server. */
-  sentVersion: z.number().nullable(),
+  sentVersion: v.nullable(v.number()),
 });
 
 /** One tap that the server has not acknowledged. Scores are absolute. */
-export type ScoreEntry = z.infer<typeof scoreEntrySchema>;
+export type ScoreEntry = v.InferOutput<typeof scoreEntrySchema>;
 
 export function listGameEntries(queue: ScoreEntry[], gameId: string): ScoreEntry[] {
   return queue.filter((entry) => entry.gameId === gameId);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ interface SessionEditorProps {
 export function SessionEditor({ group, session, initialValues, onSaved }: SessionEditorProps) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm<SessionFormValues>({
-    resolver: zodResolver(sessionFormSchema),
+    resolver: valibotResolver(sessionFormSchema),
     defaultValues: initialValues,
     // Untouched fields follow the server, so that saving undoes no other leader's change.
     values: session && initialValues,

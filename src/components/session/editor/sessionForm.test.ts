@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { buildSessionDetail } from '@test/buildClub';
 
 import { getEndsAt, getNewSessionValues, sessionFormSchema } from './sessionForm';
@@ -11,13 +13,13 @@ test('an end time before the start time falls on the next day', () => {
 test('an end time equal to the start time is invalid', () => {
   const values = getNewSessionValues(4, undefined, new Date());
 
-  const { error } = sessionFormSchema.safeParse({
+  const { issues } = v.safeParse(sessionFormSchema, {
     ...values,
     venue: 'Hall',
     endTime: values.startsAt,
   });
 
-  expect(error?.issues).toMatchObject([{ path: ['endTime'] }]);
+  expect(issues?.map(v.getDotPath)).toEqual(['endTime']);
 });
 
 test('a first session starts on the next evening', () => {

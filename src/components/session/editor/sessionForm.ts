@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { addWeeks } from 'date-fns/addWeeks';
 import { set } from 'date-fns/set';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '@/locales';
 import type { Session, SessionForm } from '@/services/api/types';
@@ -28,39 +28,45 @@ export function getEndsAt(startsAt: Date, endTime: Date): Date {
   return sameDayEnd < startsAt ? set(addDays(startsAt, 1), time) : sameDayEnd;
 }
 
-export const sessionFormSchema = z
-  .object({
-    startsAt: z.date(),
+export const sessionFormSchema = v.pipe(
+  v.object({
+    startsAt: v.date(),
     /** Only its time of day counts. */
-    endTime: z.date(),
+    endTime: v.date(),
     venue: createTextSchema(
       1,
       MAX_VENUE_LENGTH,
       i18n.t('sessions.editor.venueInvalid', { max: MAX_VENUE_LENGTH }),
     ),
-    isRepeatedWeekly: z.boolean(),
-    courts: z.array(z.number()).min(1, i18n.t('sessions.editor.courtsRequired')),
-    capacity: z
-      .string()
-      .trim()
-      .refine(
+    isRepeatedWeekly: v.boolean(),
+    courts: v.pipe(v.array(v.number()), v.nonEmpty(i18n.t('sessions.editor.courtsRequired'))),
+    capacity: v.pipe(
+      v.string(),
+      v.trim(),
+      v.check(
         (text) =>
           /^\d+$/.test(text) && Number(text) >= MIN_CAPACITY && Number(text) <= MAX_CAPACITY,
         i18n.t('sessions.editor.capacityInvalid'),
       ),
-    format: z.enum(FORMATS),
-    gameType: z.enum(GAME_TYPES),
-    targetPoints: z.literal(TARGET_POINTS),
-    isScoreCapped: z.boolean(),
-    isMixEnabled: z.boolean(),
-    isAutoFillEnabled: z.boolean(),
-  })
-  .refine(({ startsAt, endTime }) => getEndsAt(startsAt, endTime) > startsAt, {
-    path: ['endTime'],
-    error: i18n.t('sessions.editor.endEqualsStart'),
-  });
+    ),
+    format: v.picklist(FORMATS),
+    gameType: v.picklist(GAME_TYPES),
+    targetPoints: v.picklist(TARGET_POINTS),
+    isScoreCapped: v.boolean(),
+    isMixEnabled: v.boolean(),
+    isAutoFillEnabled: v.boolean(),
+  }),
+  v.forward(
+    v.partialCheck(
+      [['startsAt'], ['endTime']],
+      ({ startsAt, endTime }) => getEndsAt(startsAt, endTime) > startsAt,
+      i18n.t('sessions.editor.endEqualsStart'),
+    ),
+    ['endTime'],
+  ),
+);
 
-export type SessionFormValues = z.infer<typeof sessionFormSchema>;
+export type SessionFormValues = v.InferOutput<typeof sessionFormSchema>;
 
 export function listCourts(courtCount: number): number[] {
   return Array.from({ length: courtCount }, (_, index) => index + 1);

@@ -34,7 +34,8 @@ function WallSide({ sessionId, userIds, points, fontSize }: WallSideProps) {
     userIds.map((userId) => getTagLabel(board, userId)).join(' / '),
   );
   return (
-    <Row style={[styles.line, { height: fontSize * 2 }]}> <Text {...getWallTextProps(fontSize * 1.15)} color="onCourt">
+    <Row style={[styles.line, { height: fontSize * 2 }]}>
+      <Text {...getWallTextProps(fontSize * 1.15)} color="onCourt">
         {names}
       </Text>
       <Pulse value={points}>

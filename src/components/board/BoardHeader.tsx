@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Pressable, ScreenHeader, Text } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { showBoardMenu } from '@/hooks/boardMenus/boardMenu';
 import { showTagMenu } from '@/hooks/boardMenus/tagMenu';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBoardStatus, useBoardValue } from '@/hooks/useBoard';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 import { createStyles } from '@/hooks/useTheme';
 import { countCheckedIn, getTagLabel } from '@/store/board/boardSelectors';
 import { releaseTag, useHeldTag } from '@/store/board/heldTag';
@@ -26,15 +27,8 @@ function HeldTagBar({ sessionId, userId }: { sessionId: string; userId: string }
   const name = useBoardValue(sessionId, (board) => getTagLabel(board, userId)) ?? '';
   const message = t(isDragging ? 'board.held.drop' : 'board.held.tap', { name });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      releaseTag();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useScreenReaderMessage(message);
+  useBackButton(releaseTag, useIsFocused());
 
   function openTagMenu() {
     releaseTag();

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { GradeBadge, Icon, Pressable, Pulse, Row, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
@@ -59,6 +59,13 @@ export function SidePanel({
   const styles = useStyles();
   const [fontSize, setFontSize] = useState(96);
 
+  function changePoints(pointCount: 1 | -1) {
+    onChange?.(pointCount);
+    AccessibilityInfo.announceForAccessibility(
+      t('score.points', { names, points: points + pointCount }),
+    );
+  }
+
   return (
     <View
       style={[styles.panel, side === 'A' ? styles.sideA : styles.sideB]}
@@ -77,7 +84,7 @@ export function SidePanel({
             aria-label={t('score.removePoint', { names })}
             disabled={points === 0}
             hitSlop={spacing.md}
-            onPress={() => onChange(-1)}
+            onPress={() => changePoints(-1)}
             style={[styles.button, styles.minus, points === 0 && styles.disabled]}
           >
             <Icon name="minus" size={30} color="onCourt" />
@@ -88,7 +95,6 @@ export function SidePanel({
             isTabular
             role="status"
             aria-label={t('score.points', { names, points })}
-            aria-live="polite"
             weight="extrabold"
             color="onCourt"
             align="center"
@@ -103,7 +109,7 @@ export function SidePanel({
             aria-label={t('score.addPoint', { names })}
             disabled={points === MAX_SCORE}
             hitSlop={spacing.xl}
-            onPress={() => onChange(1)}
+            onPress={() => changePoints(1)}
             style={[styles.button, styles.plus]}
           >
             <Icon name="plus" size={34} color="onCourtButton" />

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Pressable, Text } from '@/components/ui';
@@ -14,7 +14,17 @@ const BOTTOM_OFFSET = 84;
 
 const ICONS = { info: 'information', success: 'check-circle', error: 'alert-circle' } as const;
 
+/** Stays mounted, because a `KeyboardAvoidingView` misses a keyboard that opened before it. */
 export function ToastHost() {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" testID="toast-host" style={styles.host}>
+      <CurrentToast />
+    </KeyboardAvoidingView>
+  );
+}
+
+function CurrentToast() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useOverlayStore((state) => state.toast);
@@ -33,7 +43,7 @@ export function ToastHost() {
     <View
       style={[
         styles.container,
-        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+        { marginBottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
       ]}
     >
       <View role="alert" style={styles.toast}>
@@ -60,7 +70,8 @@ export function ToastHost() {
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center' },
+  host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { marginHorizontal: spacing.lg, alignItems: 'center' },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { BottomSheet, Text } from '@/components/ui';
 import { confirmAction, showActionSheet, showToast } from '@/store/overlays';
@@ -22,6 +23,23 @@ test('a repeated toast shows once', async () => {
   act(() => showToast('Session full'));
 
   expect(screen.getAllByText('Session full')).toHaveLength(1);
+});
+
+test('a toast shows above a keyboard that opened earlier', async () => {
+  await renderScreen();
+  const host = screen.getByTestId('toast-host');
+  const layout = { x: 0, y: 0, width: 390, height: 844 };
+  await act(async () => fireEvent(host, 'layout', { nativeEvent: { layout }, persist: jest.fn() }));
+  await act(async () =>
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates: { screenY: 544, height: 300 },
+    }),
+  );
+
+  act(() => showToast('Code sent'));
+
+  expect(host).toContainElement(screen.getByText('Code sent'));
+  expect(host).toHaveStyle({ paddingBottom: 300 });
 });
 
 test.each([

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -20,10 +21,11 @@ interface BannerProps {
 export function Banner({ message, icon, tone = 'warning', isFullWidth, action }: BannerProps) {
   const { colors } = useTheme();
   const { text, fill } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useScreenReaderMessage(isAlert || isFullWidth ? message : undefined);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
       style={[styles.banner, !isFullWidth && styles.inset, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} size={18} color={text} />

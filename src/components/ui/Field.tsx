@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Text } from './Text';
@@ -20,6 +21,7 @@ export interface FieldProps {
 /** The label above a form control, and the hint or error below it. */
 export function Field({ label, hint, error, counter, style, children }: FieldProps) {
   const message = error ?? hint;
+  useScreenReaderMessage(error);
   return (
     <View style={[styles.field, style]}>
       <View style={styles.labelRow}>
@@ -37,7 +39,6 @@ export function Field({ label, hint, error, counter, style, children }: FieldPro
         <Text
           variant="caption"
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           color={error ? 'danger' : 'textSecondary'}
         >
           {message}

@@ -1,15 +1,8 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { useBackButton } from '@/hooks/useBackButton';
 import { createStyles } from '@/hooks/useTheme';
 
 /*
@@ -53,7 +46,7 @@ interface OverlayProps {
 export function Overlay({ placement, onDismiss, children }: OverlayProps) {
   const id = useId();
   const styles = useStyles();
-  const dismiss = useEffectEvent(onDismiss);
+  useBackButton(onDismiss);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -80,15 +73,6 @@ export function Overlay({ placement, onDismiss, children }: OverlayProps) {
       ),
     });
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 
   return null;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
@@ -20,6 +20,12 @@ interface StepperProps {
 export function Stepper({ label, hint, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
@@ -36,9 +42,9 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
           color="primary"
           label={t('common.decrease', { label })}
           isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <Text variant="heading" align="center" isTabular aria-live="polite" style={styles.value}>
+        <Text variant="heading" align="center" isTabular style={styles.value}>
           {value}
         </Text>
         <IconButton
@@ -46,7 +52,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
           color="primary"
           label={t('common.increase', { label })}
           isDisabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </View>

@@ -59,7 +59,8 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
     ...(waitingUserIds.length > 0
       ? buildRows('waiting', waitingUserIds)
       : [{ type: 'nobodyWaiting' } as const]),
-    ...(restingUserIds.length > 0 ? [{ type: 'restingHeader' } as const] : []), ...buildRows('resting', restingUserIds),
+    ...(restingUserIds.length > 0 ? [{ type: 'restingHeader' } as const] : []),
+    ...buildRows('resting', restingUserIds),
   ];
 
   function renderRow(row: QueueRow) {
@@ -108,7 +109,9 @@ export function QueueList({ sessionId, showsWait, ref }: QueueListProps) {
             offset: rowHeight * index,
           })}
           initialNumToRender={8}
-          windowSize={7}
+          // Lifting a tag collapses the panel. Unmounting or detaching its row would end the drag.
+          windowSize={15}
+          removeClippedSubviews={false}
           renderItem={({ item }) => renderRow(item)}
         />
       </DragClipContext>

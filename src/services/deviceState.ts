@@ -7,5 +7,9 @@ export function connectDeviceState() {
   // The default reachability check polls a third-party host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
-  AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+  AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active');
+    // iOS reports no connectivity change that happened in the background.
+    if (status === 'active') void NetInfo.refresh();
+  });
 }

@@ -14,6 +14,8 @@ import { getAccountKey } from './storage';
 /** Raise it when a cached response changes shape. */
 const CACHE_VERSION = '1';
 const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
+/** Android cannot read an AsyncStorage entry over 2 MB, and the score queue shares its 6 MB total. */
+const CACHE_MAX_LENGTH = 1_000_000;
 const RECONNECT_INTERVAL_MS = 5000;
 
 export const queryClient = new QueryClient({
@@ -56,7 +58,7 @@ export async function persistQueries(accountId: string): Promise<() => void> {
       setItem: async (key, value) => isActive && AsyncStorage.setItem(key, value),
       removeItem: (key) => AsyncStorage.removeItem(key),
     },
-    serialize: (client) => JSON.stringify(omitErrors(client)),
+    serialize: (client) => JSON.stringify(omitOldestQueries(omitErrors(client))),
     deserialize: (json) => v.parse(persistedClientSchema, JSON.parse(json)),
   });
   const options = {
@@ -89,5 +91,19 @@ function omitErrors(client: PersistedClient): PersistedClient {
     ...query,
     state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
   }));
+  return { ...client, clientState: { ...client.clientState, queries } };
+}
+
+/** Keeps the most recently updated queries whose JSON fits in `CACHE_MAX_LENGTH` characters. */
+function omitOldestQueries(client: PersistedClient): PersistedClient {
+  let remainingLength = CACHE_MAX_LENGTH;
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > remainingLength) return false;
+      remainingLength -= length;
+      return true;
+    });
   return { ...client, clientState: { ...client.clientState, queries } };
 }

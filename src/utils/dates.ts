@@ -5,8 +5,14 @@ type DateInput = Date | string | number;
 
 /** Returns a formatter for the device's locale and time zone. */
 function createFormatter(options: Intl.DateTimeFormatOptions) {
-  const format = new Intl.DateTimeFormat(undefined, options);
-  return (date: DateInput) => format.format(new Date(date));
+  // A format is slow to create and fixes its time zone, while the device's zone can change.
+  const formatsByOffset = new Map<number, Intl.DateTimeFormat>();
+  return (date: DateInput) => {
+    const offset = new Date().getTimezoneOffset();
+    const format = formatsByOffset.get(offset) ?? new Intl.DateTimeFormat(undefined, options);
+    formatsByOffset.set(offset, format);
+    return format.format(new Date(date));
+  };
 }
 
 /** "7:00 PM" */

@@ -17,6 +17,13 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** On Android, Hermes creates a Java collator for each `localeCompare` call. */
+const collator = new Intl.Collator();
+
+export function compareText(first: string, second: string): number {
+  return collator.compare(first, second);
+}
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

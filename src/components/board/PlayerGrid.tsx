@@ -5,6 +5,7 @@ import { Icon, Pressable } from '@/components/ui';
 import { useBoardValue } from '@/hooks/useBoard';
 import type { Board } from '@/store/board/boardReducer';
 import { getTagLabel } from '@/store/board/boardSelectors';
+import { compareText } from '@/utils/text';
 
 import { PlayerTag, TAG_HIT_SLOP } from './PlayerTag';
 
@@ -30,7 +31,7 @@ function listUserIdsByName(board: Board, includesLeftPlayers: boolean): string[]
         (includesLeftPlayers || state !== 'left') && board.players[userId]?.kind !== 'former',
     )
     .map(({ userId }) => userId)
-    .sort((a, b) => getTagLabel(board, a).localeCompare(getTagLabel(board, b)));
+    .sort((a, b) => compareText(getTagLabel(board, a), getTagLabel(board, b)));
 }
 
 interface PlayerGridProps {

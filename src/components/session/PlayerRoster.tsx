@@ -25,6 +25,7 @@ import { useUserId } from '@/hooks/useMe';
 import type { GroupDetail, Player, SessionDetail } from '@/services/api/types';
 import { confirmAction } from '@/store/overlays';
 import { filterPlayersByName, getPlayerName } from '@/utils/players';
+import { compareText } from '@/utils/text';
 
 import { describeSignUps } from './describeSession';
 
@@ -47,7 +48,7 @@ export function PlayerRoster({ session, group }: PlayerRosterProps) {
   const players = filterPlayersByName([...group.members, ...group.guests], searchText).sort(
     (first, second) =>
       Number(initialAttendeeIds.has(first.id)) - Number(initialAttendeeIds.has(second.id)) ||
-      getPlayerName(first).localeCompare(getPlayerName(second)),
+      compareText(getPlayerName(first), getPlayerName(second)),
   );
 
   return (

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/services/api/types';
 import { isLeaderRole } from '@/utils/roles';
 import { createTagLabels } from '@/utils/tagLabels';
+import { compareText } from '@/utils/text';
 
 import type { Board, Game } from './boardReducer';
 
@@ -73,9 +74,7 @@ export function listFreeCourts(board: Board): number[] {
 export function listRestingUserIds(board: Board): string[] {
   return Object.values(board.attendances)
     .filter(({ state }) => state === 'resting')
-    .sort(
-      (a, b) => a.waitingSince.localeCompare(b.waitingSince) || a.userId.localeCompare(b.userId),
-    )
+    .sort((a, b) => compareText(a.waitingSince, b.waitingSince) || compareText(a.userId, b.userId))
     .map(({ userId }) => userId);
 }
 

@@ -1,5 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useQuery } from '@tanstack/react-query';
 
 import { callApi, type ApiResult } from '@/services/api/client';
 import type { SessionForm } from '@/services/api/types';
@@ -7,22 +6,17 @@ import { queryKeys } from '@/services/queryKeys';
 
 import { useClubMutation } from './useClubMutation';
 import { useFocusedPolling } from './useFocusedPolling';
+import { usePagedQuery } from './usePagedQuery';
 
 /** Upcoming sessions come earliest first, and past ones latest first. */
 export function useGroupSessions(groupId: string, period: 'upcoming' | 'past') {
-  return useInfiniteQuery({
-    queryKey: [...queryKeys.group(groupId), 'sessionPages', period],
-    queryFn: ({ pageParam: offset }) =>
-      callApi((api) =>
-        api.GET('/groups/{groupId}/sessions', {
-          params: { path: { groupId }, query: { period, offset } },
-        }),
-      ),
-    initialPageParam: 0,
-    getNextPageParam: (page) => page.nextOffset,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    subscribed: useIsFocused(),
-  });
+  return usePagedQuery([...queryKeys.group(groupId), 'sessionPages', period], (offset) =>
+    callApi((api) =>
+      api.GET('/groups/{groupId}/sessions', {
+        params: { path: { groupId }, query: { period, offset } },
+      }),
+    ),
+  );
 }
 
 export function useSession(sessionId: string) {

@@ -11,8 +11,8 @@ concurrently(
   [
     // Not in watch mode, which would stay alive after the server fails to start.
     { command: 'tsx dev/index.ts', cwd: 'server' },
-    // Offline mode skips Expo's account and version requests; phones on the LAN still connect.
-    { command: 'expo start dev', env: { EXPO_OFFLINE: '1' } },
+    // Offline mode needs no Expo account. Expo Go on an iPhone does, hence `EXPO_OFFLINE=0`.
+    { command: 'expo start dev', env: { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1' } },
   ],
   // `raw` leaves the terminal to Expo, for its QR code and key commands.
   { raw: true, killOthersOn: ['success', 'failure'] },

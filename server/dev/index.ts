@@ -32,6 +32,10 @@ registerDemoRoutes(app, context);
 await seedDemoData(context);
 
 // Every interface, so that a phone on the same network can connect.
-await app.listen({ host: '0.0.0.0', port });
+await app.listen({ host: '0.0.0.0', port }).catch((error: unknown) => {
+  if (!(error instanceof Error && 'code' in error && error.code === 'EADDRINUSE')) throw error;
+  console.error(`Port ${port} is in use: stop the program that listens on it, then try again.`);
+  process.exit(1);
+});
 startJobs(context);
 console.log(`Server ready on port ${port}. Sign-in codes are printed here.`);

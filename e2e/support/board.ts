@@ -10,7 +10,7 @@ import { expect, type CreateUser } from './fixtures';
 import { getData, type TestUser } from './users';
 
 /** Sends one board request as `user`, from outside any device. A refusal throws. */
-export async function sendBoardRequest<Name extends keyof SocketOperations>(
+async function sendBoardRequest<Name extends keyof SocketOperations>(
   user: TestUser,
   name: Name,
   request: SocketOperations[Name][0],

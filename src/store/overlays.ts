@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type glyphs from '@/constants/iconGlyphs.json';
 import { getErrorMessage } from '@/services/api/errors';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'info' | 'success' | 'error';
   action?: { label: string; onPress: () => void };

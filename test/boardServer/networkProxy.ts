@@ -4,7 +4,7 @@ import { connect, createServer, type Server, type Socket } from 'node:net';
 const LOOPBACK_HOST = '127.0.0.1';
 
 /** `down` closes every connection. `silent` keeps them open and discards their data. */
-export type LinkState = 'up' | 'down' | 'silent';
+type LinkState = 'up' | 'down' | 'silent';
 
 /** Resolves with the free port that the server listens on. */
 export async function listenOnLoopback(server: Server): Promise<number> {

@@ -26,7 +26,7 @@ const VARIANTS = {
 
 const DISABLED: Appearance = { text: 'textMuted', fill: 'track' };
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 export interface ButtonProps {
   label: string;

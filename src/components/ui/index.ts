@@ -2,7 +2,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
-export { Button, type ButtonProps, type ButtonVariant } from './Button';
+export { Button, type ButtonProps } from './Button';
 export { Card, CardSlice, Divider, ListCard } from './Card';
 export { Chip } from './Chip';
 export { CodeField } from './CodeField';

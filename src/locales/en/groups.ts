@@ -13,7 +13,6 @@ export const groups = {
   live: {
     badge: 'LIVE NOW',
     until: 'until {{time}}',
-    openBoard: 'Open board',
     goToCourt: 'Go to court {{court}}',
     yourTurn: 'It’s your turn',
     next: 'You’re next',

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { i18n } from '@/locales';
 import { errors } from '@/locales/en/errors';
 
-export type ErrorCode = keyof typeof errors.codes;
+type ErrorCode = keyof typeof errors.codes;
 
-export type ApiFailure =
+type ApiFailure =
   | { kind: 'network' }
   | { kind: 'timeout' }
   /** `code` is null when the body is not the API's, as from a proxy, or the code is newer than the app. */

@@ -6,7 +6,7 @@ import type { Board } from './boardReducer';
 export type BoardStatus = 'connecting' | 'live' | 'offline';
 
 /** Every record is keyed by session id. */
-export interface BoardState {
+interface BoardState {
   boards: Record<string, Board | undefined>;
   statuses: Record<string, BoardStatus | undefined>;
   /** Why the server refused the latest `join`. */

@@ -19,7 +19,7 @@ function canEmptySlot(game: Game | undefined): boolean {
   return game === undefined || (!hasPoints(game) && game.fixtureRound === null);
 }
 
-export function getSideOfPlayer(game: Game, userId: string): Side {
+function getSideOfPlayer(game: Game, userId: string): Side {
   return game.sideA.includes(userId) ? 'A' : 'B';
 }
 

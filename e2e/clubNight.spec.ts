@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createClubNight,
   getCourt,
@@ -10,26 +8,11 @@ import {
 } from './support/board';
 import { expect, test } from './support/fixtures';
 import { CLUB_PLAYERS } from './support/players';
+import { addNewGuest, tapBack, tapButton, typeResult } from './support/ui';
 
 const COURTS = [1, 2, 3, 4];
 /** The server refills a court 20 s after it frees. */
 const REFILL_TIMEOUT_MS = 45_000;
-
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().tap();
-
-async function typeResult(page: Page, court: number) {
-  await page.getByRole('button', { name: new RegExp(`^Court ${court} score`) }).tap();
-  await tapButton(page, 'Type the score');
-  await page.getByRole('textbox').first().fill('21');
-  await page
-    .getByRole('textbox')
-    .last()
-    .fill(String(14 + court));
-  await tapButton(page, 'Save result');
-  await expect(page.getByRole('button', { name: 'Reopen game' })).toBeVisible();
-  await tapButton(page, 'Back to board');
-}
 
 test('a night of 22 players on 4 automatic courts, with a late guest and a substitution', async ({
   createUser,
@@ -57,15 +40,9 @@ test('a night of 22 players on 4 automatic courts, with a late guest and a subst
 
   await test.step('a guest arrives late', async () => {
     await tapButton(page, 'Add players');
-    await tapButton(page, /New guest/);
-    await page.getByRole('dialog').getByRole('textbox').fill('Latecomer');
-    await page
-      .getByRole('dialog')
-      .getByRole('radio', { name: /Grade C/ })
-      .tap();
-    await tapButton(page, 'Add guest');
+    await addNewGuest(page, 'Latecomer');
     await expect(wallPage.getByText('Latecomer')).toBeVisible();
-    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await tapBack(page);
   });
 
   await test.step('the guest replaces a player during a game', async () => {
@@ -74,7 +51,7 @@ test('a night of 22 players on 4 automatic courts, with a late guest and a subst
       .getByRole('button', { name: /^Add a point/ })
       .first()
       .tap();
-    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await tapBack(page);
     await getTag(page, 'Latecomer').tap();
     await getCourt(page, 1)
       .getByRole('button', { name: /· Grade/ })
@@ -86,7 +63,7 @@ test('a night of 22 players on 4 automatic courts, with a late guest and a subst
   });
 
   await test.step('the courts refill with no leader connected', async () => {
-    for (const court of COURTS) await typeResult(page, court);
+    for (const court of COURTS) await typeResult(page, court, 21, 14 + court);
     await page.goto('about:blank');
     await expect
       .poll(async () => (await getSnapshot(member, sessionId)).games.length, {

@@ -1,20 +1,13 @@
 import { expect, test } from '../support/fixtures';
-import { createEmail } from '../support/users';
+import { signUpOnDevice } from '../support/ui';
 
 test('a new user creates a group and gets a 6-character invite code', async ({
   openDevice,
   inbox,
 }) => {
-  const email = createEmail();
   const page = await openDevice(null);
 
-  await page.getByLabel('Email').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).tap();
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Code' }).fill(inbox.getSignInCode(email));
-  await page.getByLabel('Display name').fill('Elena');
-  await page.getByRole('radio', { name: 'Strong' }).tap();
-  await page.getByRole('button', { name: 'Continue' }).tap();
+  await signUpOnDevice(page, inbox, 'Elena');
   await expect(page.getByText('No groups yet – create one or enter an invite code.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Create group' }).tap();

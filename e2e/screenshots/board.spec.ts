@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createClubNight,
   getAddPointButton,
@@ -14,6 +12,7 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test, type CreateUser } from '../support/fixtures';
 import { CLUB_PLAYERS, listManyPlayers } from '../support/players';
 import { installSocketProxy } from '../support/socketProxy';
+import { tapButton } from '../support/ui';
 
 const TABLET = { width: 1180, height: 820 };
 const SCORES = [
@@ -22,8 +21,6 @@ const SCORES = [
   { scoreA: 2, scoreB: 1 },
 ];
 
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().tap();
 
 async function createBusyNight(
   createUser: CreateUser,

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { dragTag, getCourtScore, startGame } from './support/board';
+import { dragTag, startGame } from './support/board';
 import { expect, test } from './support/fixtures';
 import { createLeagueSession, getTeamTags } from './support/league';
+import { typeResult } from './support/ui';
 
 const tapButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).tap();
@@ -12,12 +13,7 @@ const getRankRows = (page: Page) => page.getByRole('group', { name: /^(Rank|Join
 /** On the board: puts the next fixture on court 1 and types its final score. */
 async function playNextGame(page: Page, scoreA: number, scoreB: number) {
   await tapButton(page, 'Auto-fill court 1');
-  await getCourtScore(page, 1, '0–0').tap();
-  await tapButton(page, 'Type the score');
-  await page.getByRole('textbox').first().fill(String(scoreA));
-  await page.getByRole('textbox').last().fill(String(scoreB));
-  await tapButton(page, 'Save result');
-  await tapButton(page, 'Back to board');
+  await typeResult(page, 1, scoreA, scoreB);
 }
 
 test('a team league is played to its final standings, which a viewer follows live', async ({

@@ -17,17 +17,19 @@ export function ScoreConflictDialog() {
 
   const boardScore = formatScore(conflict.boardScore);
   const phoneScore = formatScore(conflict.phoneScore);
+  // With equal scores, the phone has finished a game that the board still has on court.
+  const texts = boardScore === phoneScore ? 'score.finishConflict' : 'score.conflict';
   const choices = [
-    { value: 'board', label: t('score.conflict.keepBoard', { score: boardScore }) },
-    { value: 'phone', label: t('score.conflict.keepPhone', { score: phoneScore }) },
+    { value: 'board', label: t(`${texts}.keepBoard`, { score: boardScore }) },
+    { value: 'phone', label: t(`${texts}.keepPhone`, { score: phoneScore }) },
   ] as const;
   return (
     <DialogCard
       title={joinDetails(
         typeof court === 'number' && t('board.court', { court }),
-        t('score.conflict.title'),
+        t(`${texts}.title`),
       )}
-      message={t('score.conflict.message', { boardScore, phoneScore })}
+      message={t(`${texts}.message`, { boardScore, phoneScore })}
       choices={[...choices]}
       cancelLabel={null}
       close={(choiceIndex) => {

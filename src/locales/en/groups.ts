@@ -67,7 +67,7 @@ export const groups = {
     past: 'Past',
     noSessionsTitle: 'No sessions yet',
     noSessionsLeader: 'Plan the first one, and your members will hear about it.',
-    noSessionsMember: 'You’ll find it in your inbox when a leader announces one.',
+    noSessionsMember: 'When a leader announces one, it appears here and in your inbox.',
     showMore: 'Show more sessions',
     leave: 'Leave group',
     leaveTitle: 'Leave {{name}}?',

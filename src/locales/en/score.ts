@@ -43,6 +43,12 @@ export const score = {
     keepBoard: 'Keep the board’s {{score}}',
     keepPhone: 'Use this phone’s {{score}}',
   },
+  finishConflict: {
+    title: 'Is the game over?',
+    message: 'This phone finished it at {{phoneScore}}, but the board still has it on court.',
+    keepBoard: 'Keep playing from {{score}}',
+    keepPhone: 'Finish at {{score}}',
+  },
   discarded: {
     title: 'Your {{score}} wasn’t saved',
     finished: 'The game had already ended {{score}}. A leader can correct it under Results.',

@@ -70,7 +70,11 @@ export function startRealtime(
 
   for (const type of BOARD_EVENT_TYPES) socket.on(type, sync.handleEvent);
   socket.on('reject', ({ sessionId }: Schemas['RejectEvent']) => void sync.loadSnapshot(sessionId));
-  socket.on('turn', (turn: Schemas['TurnEvent']) => useTurnStore.setState({ turn }));
+  socket.on('turn', (turn: Schemas['TurnEvent']) => {
+    useTurnStore.setState({ turn });
+    // Groups shows the player's status. It refetches only while it is the focused screen.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.groups, exact: true });
+  });
   socket.on('announcement', ({ sessionId }: Schemas['AnnouncementEvent']) => {
     for (const queryKey of [
       queryKeys.announcements,

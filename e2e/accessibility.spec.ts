@@ -6,9 +6,15 @@ import { expect, test } from './support/fixtures';
 import { CLUB_PLAYERS } from './support/players';
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the main screens have no serious axe violation in the ${colorScheme} theme`, async ({ createUser, openDevice }) => {
+  test(`the main screens have no serious axe violation in the ${colorScheme} theme`, async ({
+    createUser,
+    openDevice,
+  }) => {
     test.setTimeout(240_000);
-    const { leader, member, group, guests, sessionId, boardPath } = await createClubNight(createUser, { players: CLUB_PLAYERS.slice(0, 9) });
+    const { leader, member, group, guests, sessionId, boardPath } = await createClubNight(
+      createUser,
+      { players: CLUB_PLAYERS.slice(0, 9) },
+    );
     await startGame(leader, sessionId, 1, { scoreA: 21, scoreB: 15 });
     const { scorePath } = await startGame(leader, sessionId, 1, { scoreA: 7, scoreB: 5 });
     const league = await createSession(leader, group, { format: 'teamLeague', attendees: guests });
@@ -36,7 +42,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
       const page = await openDevice(user, path, { colorScheme });
       await expect(page.getByText(expectedText).last()).toBeVisible();
       const { violations } = await new AxeBuilder({ page }).analyze();
-      const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical').map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+      const seriousViolations = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
       expect.soft(seriousViolations, path).toEqual([]);
       await page.close();
     }

@@ -113,4 +113,3 @@ test('the offline bar follows the connection', async ({ createUser, openDevice }
   await page.context().setOffline(false);
   await expect(page.getByRole('status')).toBeHidden();
 });
-

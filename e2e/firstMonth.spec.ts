@@ -4,7 +4,10 @@ import { addNewGuest, signUpOnDevice, tapBack, tapButton, typeResult } from './s
 
 const GUEST_NAMES = ['Priya', 'Omar'];
 
-test('a new leader and a new member play four weekly sessions, through the screens alone', async ({ openDevice, inbox }) => {
+test('a new leader and a new member play four weekly sessions, through the screens alone', async ({
+  openDevice,
+  inbox,
+}) => {
   test.setTimeout(300_000);
   const leaderPage = await openDevice(null);
   const memberPage = await openDevice(null);
@@ -14,7 +17,10 @@ test('a new leader and a new member play four weekly sessions, through the scree
     await tapButton(leaderPage, 'Create group');
     await leaderPage.getByLabel('Group name').fill('Tuesday Shuttlers');
     await tapButton(leaderPage, 'Create group');
-    const inviteCode = await leaderPage.getByText(/^[A-Z\d]{6}$/).last().innerText();
+    const inviteCode = await leaderPage
+      .getByText(/^[A-Z\d]{6}$/)
+      .last()
+      .innerText();
     await signUpOnDevice(memberPage, inbox, 'Sam');
     await tapButton(memberPage, 'Join by code');
     await memberPage.getByRole('textbox').fill(inviteCode.toLowerCase());

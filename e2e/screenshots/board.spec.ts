@@ -21,7 +21,6 @@ const SCORES = [
   { scoreA: 2, scoreB: 1 },
 ];
 
-
 async function createBusyNight(
   createUser: CreateUser,
   server: { query(sql: string, values: unknown[]): Promise<unknown> },

@@ -39,7 +39,10 @@ export async function typeResult(page: Page, court: number, scoreA: number, scor
 export async function addNewGuest(page: Page, displayName: string) {
   await tapButton(page, /New guest/);
   await page.getByRole('dialog').getByRole('textbox').fill(displayName);
-  await page.getByRole('dialog').getByRole('radio', { name: /Grade C/ }).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /Grade C/ })
+    .tap();
   await tapButton(page, 'Add guest');
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/services/api/types';
 import { useAuthStore } from '@/store/auth';
+import { scoreQueueStore } from '@/store/scoreQueueStore';
 import { renderBoardRoute } from '@test/boardServer/renderBoardRoute';
 import { buildGame, getUserIds, SESSION_ID } from '@test/buildBoard';
 import { renderRoute } from '@test/renderRoute';
@@ -152,6 +153,28 @@ describe('offline', () => {
     await pressControl(choice);
     expect(server.getScore()).toBe(`${scoreA}–9`);
     expect(screen.getByLabelText(`Elena and Omar: ${scoreA}`)).toBeOnTheScreen();
+  });
+
+  test('a finish that was sent and then reopened by someone else asks whether the game is over', async () => {
+    const { server, pressControl } = await renderScoreEntry({ scoreA: 9, scoreB: 7 });
+    await server.goOffline();
+    const score = { scoreA: 9, scoreB: 7 };
+    await act(() =>
+      scoreQueueStore.update(() => [
+        {
+          id: 'entry-1',
+          type: 'finish',
+          sessionId: SESSION_ID,
+          gameId: 'game-1',
+          previousScore: score,
+          nextScore: score,
+          sentVersion: 0,
+        },
+      ]),
+    );
+    await server.goOnline();
+    await pressControl('Finish at 9–7');
+    expect(server.model.getGame().status).toBe('finished');
   });
 
   test('a cold start with no server stays signed in, and shows the last board', async () => {

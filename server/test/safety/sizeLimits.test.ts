@@ -42,8 +42,12 @@ describe('the size limits', () => {
 
   it('close a socket that sends a message above 16 KiB', async () => {
     const user = await server.createUser();
-    (await user.connect()).emit('join', { sessionId: 'x'.repeat(MAX_SOCKET_MESSAGE_BYTES) });
-    await expect.poll(() => user.isConnected).toBe(false);
+    const socket = await user.connect();
+    const disconnection = new Promise((resolve) =>
+      socket.once('disconnect', (_reason, details) => resolve(details)),
+    );
+    socket.emit('join', { sessionId: 'x'.repeat(MAX_SOCKET_MESSAGE_BYTES) });
+    expect(await disconnection).toMatchObject({ context: { code: 1009 } });
   });
 
   it('refuse a list that is too long', async () => {

@@ -75,7 +75,11 @@ export function LeagueOverview({ board }: { board: Board }) {
       header={
         <ScreenHeader
           title={t(`sessions.formats.${session.format}`)}
-          subtitle={t('league.progress', { played: playedCount, count: games.length })}
+          subtitle={
+            isClosed
+              ? t('board.gamesPlayed', { count: playedCount })
+              : t('league.progress', { played: playedCount, count: games.length })
+          }
         />
       }
       banner={<LeagueBanner sessionId={session.id} />}

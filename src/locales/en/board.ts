@@ -89,7 +89,6 @@ export const board = {
     waited_other: 'waited {{count}} minutes',
     minutes: '{{minutes}}m',
     nobodyWaiting: 'Nobody is waiting. Checked-in players queue here.',
-    
   },
   status: {
     resting: 'Rest',

@@ -62,15 +62,18 @@ export function SignInArtwork() {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id="hero" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.hero} />
-            <Stop offset="1" stopColor={colors.court} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#hero)" />
-      </Svg>
+      {/* On a phone, a percentage of `hero` would exclude its padding. */}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id="hero" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.hero} />
+              <Stop offset="1" stopColor={colors.court} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#hero)" />
+        </Svg>
+      </View>
       <View style={styles.drawing}>
         <CourtDrawing />
       </View>

@@ -19,7 +19,7 @@ test('an end time equal to the start time is invalid', () => {
     endTime: values.startsAt,
   });
 
-  expect(issues?.map(v.getDotPath)).toEqual(['endTime']);
+  expect(issues?.map((issue) => v.getDotPath(issue))).toEqual(['endTime']);
 });
 
 test('a first session starts on the next evening', () => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createGroup, createSession } from './support/arrange';
+import { createGroup } from './support/arrange';
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/users';
 

@@ -3,20 +3,24 @@ import { expect } from 'vitest';
 import type { Device } from './fixtures.js';
 import { getScoreAtVersion, type Scorer } from './scorer.js';
 
-const VERSION_BEFORE_FAULT = 10;
+const WRITES_BEFORE_FAULT = 10;
+/** Below the rate limit, so that only the fault can fail a write. */
+const MAX_WRITES_DURING_FAULT = 200;
 
-/** Scores back to back until a write fails, and calls `injectFault` in the middle of that. */
+/** Scores back to back, and repeats `injectFault` in the middle of that until a write fails. */
 export async function scoreUntilFault(scorer: Scorer, injectFault: () => Promise<unknown>) {
-  async function scoreWithoutEnd(): Promise<never> {
-    for (;;) await scorer.scorePoint();
+  async function scorePoints(count: number) {
+    for (let index = 0; index < count; index++) await scorer.scorePoint();
   }
-  let failure: unknown;
-  scoreWithoutEnd().catch((error: unknown) => (failure = error));
-  await expect.poll(() => scorer.game.version).toBeGreaterThan(VERSION_BEFORE_FAULT);
-  // A fault that falls between two writes fails neither, so it is repeated.
-  while (failure === undefined) {
-    await injectFault();
+  await scorePoints(WRITES_BEFORE_FAULT);
+
+  const controller = new AbortController();
+  const stop = () => controller.abort();
+  scorePoints(MAX_WRITES_DURING_FAULT).then(stop, stop);
+  // A fault that falls between two writes fails neither.
+  while (!controller.signal.aborted) {
     await setImmediate();
+    await injectFault();
   }
 }
 

@@ -41,9 +41,9 @@ test('a member drags their own tag to Resting', async ({ createUser, openDevice 
   const page = await openDevice(member, boardPath);
   await waitUntilLive(page);
 
-  const finger = await liftTag(getTag(page, 'You'));
-  await finger.moveTo(await getCenter(page.getByRole('button', { name: 'Rest here' })));
-  await finger.drop();
+  const drag = await liftTag(getTag(page, 'You'));
+  await drag.moveTo(await getCenter(page.getByRole('button', { name: 'Rest here' })));
+  await drag.drop();
 
   await expect(page.getByText('You’re resting')).toBeVisible();
 });
@@ -59,9 +59,9 @@ test('a tag dragged from a court to the queue keeps its position', async ({
   const page = await openDevice(leader, boardPath);
   await waitUntilLive(page);
 
-  const finger = await liftTag(getTag(page, 'Sam'));
-  await finger.moveTo(await getCenter(page.getByRole('button', { name: 'Back to the queue' })));
-  await finger.drop();
+  const drag = await liftTag(getTag(page, 'Sam'));
+  await drag.moveTo(await getCenter(page.getByRole('button', { name: 'Back to the queue' })));
+  await drag.drop();
 
   await expect(getTag(page, 'Sam')).toHaveAccessibleName(/number 1 in the queue/);
 });
@@ -78,11 +78,11 @@ test('a tag held at the edge of the courts scrolls to those below', async ({
   await waitUntilLive(page);
   const panelHeader = await getCenter(page.getByRole('button', { name: 'Waiting 4' }));
 
-  const finger = await liftTag(getTag(page, 'Priya'));
-  await finger.moveTo({ x: 80, y: panelHeader.y - 50 });
+  const drag = await liftTag(getTag(page, 'Priya'));
+  await drag.moveTo({ x: 80, y: panelHeader.y - 50 });
   await expect(getCourt(page, 9)).toBeInViewport({ ratio: 1 });
-  await finger.moveTo(await getCenter(getEmptySlot(page, 9)));
-  await finger.drop();
+  await drag.moveTo(await getCenter(getEmptySlot(page, 9)));
+  await drag.drop();
 
   await expect(getTag(getCourt(page, 9), 'Priya')).toBeVisible();
 });

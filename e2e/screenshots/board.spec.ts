@@ -49,10 +49,10 @@ test('the board of a leader', async ({ createUser, openDevice, server }) => {
   const page = await openDevice(leader, boardPath);
   await captureScreen(page, 'board-leader', 'LIVE');
 
-  const finger = await liftTag(getTag(page, 'Yuki'));
-  await finger.moveTo({ ...(await getCenter(getEmptySlot(page, 4))), x: 130 });
+  const drag = await liftTag(getTag(page, 'Yuki'));
+  await drag.moveTo({ ...(await getCenter(getEmptySlot(page, 4))), x: 130 });
   await page.screenshot({ path: 'screenshots/board-dragging.png' });
-  await finger.drop();
+  await drag.drop();
   await getTag(page, 'Grace').tap();
   await tapButton(page, 'Rest here');
   await tapButton(page, 'Resting 1');

@@ -167,7 +167,7 @@ export async function liftTag(source: Locator) {
 }
 
 export async function dragTag(source: Locator, target: Locator) {
-  const finger = await liftTag(source);
-  await finger.moveTo(await getCenter(target));
-  await finger.drop();
+  const drag = await liftTag(source);
+  await drag.moveTo(await getCenter(target));
+  await drag.drop();
 }

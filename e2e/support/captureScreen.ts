@@ -1,9 +1,24 @@
 import { expect, type Page } from '@playwright/test';
 
+import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
+
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+
+/** The app re-renders some time after the media query changes. */
+async function waitForTheme(page: Page, { colors }: Theme) {
+  await page.waitForFunction((background) => {
+    const probe = document.createElement('div');
+    probe.style.color = background;
+    return Array.from(document.querySelectorAll('div')).some(
+      (element) =>
+        getComputedStyle(element).backgroundColor === probe.style.color &&
+        element.offsetHeight > innerHeight / 2,
+    );
+  }, colors.background);
+}
 
 /** Once `expectedText` shows, saves screenshots/<name>-<width>-<theme>.png for both sizes and themes. */
 export async function captureScreen(page: Page, name: string, expectedText?: string) {
@@ -13,10 +28,7 @@ export async function captureScreen(page: Page, name: string, expectedText?: str
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      // The app repaints one frame after the media query changes.
-      await page.evaluate(
-        () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-      );
+      await waitForTheme(page, colorScheme === 'dark' ? darkTheme : lightTheme);
       await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
     }
   }

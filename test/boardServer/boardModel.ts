@@ -38,7 +38,7 @@ export function createBoardModel(snapshot: BoardState, broadcast: (event: BoardE
   const sessionId = snapshot.session.id;
 
   /** The one write path. A `change` that throws leaves the board as it was. */
-  function commit(type: BoardEvent['type'], change: (draft: BoardState) => void): BoardEvent {
+  function commitChange(type: BoardEvent['type'], change: (draft: BoardState) => void): BoardEvent {
     const draft = copyJson(state);
     change(draft);
     draft.sequenceNumber += 1;
@@ -72,11 +72,15 @@ export function createBoardModel(snapshot: BoardState, broadcast: (event: BoardE
     join: () => copyJson({ ...state, serverTime: new Date().toISOString() }),
     leave: () => ({}),
     sync: () => ({ sequenceNumber: state.sequenceNumber }),
-    assign: (request) => ({ event: commit('assign', (draft) => assignCourt(draft, request)) }),
-    move: (request) => ({ event: commit('move', (draft) => movePlayer(draft, request)) }),
-    score: (request) => ({ event: commit('score', (draft) => scoreGame(draft, 'score', request)) }),
+    assign: (request) => ({
+      event: commitChange('assign', (draft) => assignCourt(draft, request)),
+    }),
+    move: (request) => ({ event: commitChange('move', (draft) => movePlayer(draft, request)) }),
+    score: (request) => ({
+      event: commitChange('score', (draft) => scoreGame(draft, 'score', request)),
+    }),
     finish: (request) => ({
-      event: commit('finish', (draft) => scoreGame(draft, 'finish', request)),
+      event: commitChange('finish', (draft) => scoreGame(draft, 'finish', request)),
     }),
   };
 
@@ -102,6 +106,6 @@ export function createBoardModel(snapshot: BoardState, broadcast: (event: BoardE
     },
 
     /** Changes games, attendances, the session or the queue, as an HTTP route or a job would. */
-    update: (change: (draft: BoardState) => void) => void commit('update', change),
+    update: (change: (draft: BoardState) => void) => void commitChange('update', change),
   };
 }

@@ -135,6 +135,18 @@ describe('Record a game', () => {
     ]);
   });
 
+  test('keeps a typed score while the players are changed', async () => {
+    await renderResults({ games: [] });
+    await pickPlayers('Elena', 'Wei', 'Omar', 'Priya');
+    await pressControl('Next: the score');
+    fireEvent.changeText(screen.getByLabelText('Elena & Wei'), '18');
+
+    await pressControl('Change players');
+    await pressControl('Next: the score');
+
+    expect(screen.getByLabelText('Elena & Wei')).toHaveDisplayValue('18');
+  });
+
   test('asks for no score until both sides are full', async () => {
     await renderResults({ games: [] });
 

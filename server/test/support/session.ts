@@ -48,7 +48,7 @@ export function listActiveGames({ games }: Snapshot): Game[] {
   );
 }
 
-export function findGameOnCourt(snapshot: Snapshot, court: number): Game | undefined {
+function findGameOnCourt(snapshot: Snapshot, court: number): Game | undefined {
   return listActiveGames(snapshot).find((game) => game.court === court);
 }
 

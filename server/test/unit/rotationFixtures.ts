@@ -6,7 +6,7 @@ import type {
 } from '../../src/modules/rotation/rotation.types.js';
 import { selectNextGame } from '../../src/modules/rotation/selectNextGame.js';
 
-export const CURRENT_TIME = new Date('2027-01-12T20:00:00Z');
+const CURRENT_TIME = new Date('2027-01-12T20:00:00Z');
 
 export function subtractMinutes(minutes: number): Date {
   return new Date(CURRENT_TIME.getTime() - minutes * 60_000);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Logo, Text } from '@/components/ui';
+import { Button, Disc, Logo, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import { useBoardValue, useServerNow } from '@/hooks/useBoard';
 import { useBoardAccess } from '@/hooks/useBoardAccess';
@@ -34,9 +34,9 @@ export function PlayerStatusCard({ sessionId, userId }: { sessionId: string; use
   return (
     <View role="status" style={styles.card}>
       {state === 'playing' && (
-        <View style={styles.disc}>
+        <Disc color="courtOverlayLight">
           <Logo size={30} color="onCourt" />
-        </View>
+        </Disc>
       )}
       <View style={styles.lines}>
         <Text variant={state === 'playing' ? 'title' : 'heading'} color="onCourt">
@@ -69,14 +69,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.banner,
     backgroundColor: colors.hero,
-  },
-  disc: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.courtOverlayLight,
   },
   lines: { flex: 1 },
 }));

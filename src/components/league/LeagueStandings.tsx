@@ -8,7 +8,7 @@ import { OwnRankCard } from '@/components/rankings/OwnRankCard';
 import { RankingList } from '@/components/rankings/RankingList';
 import { RecordHeader, RecordRow } from '@/components/rankings/RecordTable';
 import { getRosterLabel, type Roster } from '@/components/results/roster';
-import { Icon, ListCard, SectionHeader, Text } from '@/components/ui';
+import { Disc, Icon, ListCard, SectionHeader, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import { useUserId } from '@/hooks/useMe';
 import { useStandings } from '@/hooks/useResults';
@@ -109,9 +109,9 @@ function WinnerBanner({ standings, roster }: { standings: Schemas['Standings']; 
 
   return (
     <View style={styles.banner}>
-      <View style={styles.disc}>
+      <Disc color="courtOverlayDark">
         <Icon name="trophy" size={26} color="ownCourtBorder" />
-      </View>
+      </Disc>
       <View style={styles.labels}>
         <Text variant="caption" color="onCourtSecondary">
           {t('league.standings.final')}
@@ -132,14 +132,6 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.lg,
     borderRadius: radii.banner,
     backgroundColor: colors.hero,
-  },
-  disc: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.courtOverlayDark,
   },
   labels: { flex: 1 },
 }));

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
-import { radii, spacing } from '@/constants/theme';
+import { Card, Disc, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useUserId } from '@/hooks/useMe';
-import { createStyles } from '@/hooks/useTheme';
 import type { RankingRow } from '@/services/api/types';
 import { formatSigned } from '@/utils/numbers';
 
@@ -13,7 +12,6 @@ import { describeRecord, isRankShared, type RankingScope } from './describeRanki
 /** The user's rank, record and rating; nothing when `rows` does not include the user. */
 export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: RankingScope }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const userId = useUserId();
   const index = rows.findIndex(({ player }) => player.id === userId);
   const row = rows[index];
@@ -22,7 +20,7 @@ export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: Rankin
 
   return (
     <Card accessible testID="own-rank" tone="highlight" style={styles.card}>
-      <View style={styles.disc}>
+      <Disc color="primary">
         <Text
           variant="heading"
           weight="extrabold"
@@ -32,7 +30,7 @@ export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: Rankin
         >
           {row.rank}
         </Text>
-      </View>
+      </Disc>
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="heading">
@@ -61,16 +59,8 @@ export function OwnRankCard({ rows, scope }: { rows: RankingRow[]; scope: Rankin
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
-  disc: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
   rank: { fontSize: 19, lineHeight: 24 },
   lines: { flex: 1 },
   line: {
@@ -80,4 +70,4 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-}));
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EMPTY_LINE_UP, LineUpPicker, useIsLineUpComplete } from '@/components/board/LineUpPicker';
 import { ScoreForm } from '@/components/score/ScoreSheet';
@@ -19,6 +20,7 @@ export function RecordGameSheet({ session, onClose }: { session: Session; onClos
   const { t } = useTranslation();
   const [lineUp, setLineUp] = useState(EMPTY_LINE_UP);
   const [step, setStep] = useState<'players' | 'score'>('players');
+  const [hasOpenedScore, setHasOpenedScore] = useState(false);
   const isComplete = useIsLineUpComplete(session.id, lineUp);
   const roster = createRoster(
     useBoardValue(session.id, ({ players }) => Object.values(players)) ?? [],
@@ -35,6 +37,11 @@ export function RecordGameSheet({ session, onClose }: { session: Session; onClos
     },
   );
 
+  function openScore() {
+    setStep('score');
+    setHasOpenedScore(true);
+  }
+
   async function closeUnlessEditing() {
     if (getPlayerIds(lineUp).length === 0 || (await confirmDiscard())) onClose();
   }
@@ -49,20 +56,22 @@ export function RecordGameSheet({ session, onClose }: { session: Session; onClos
           <Button
             label={t('results.record.next')}
             disabledReason={isComplete ? null : t('results.record.incomplete')}
-            onPress={() => setStep('score')}
+            onPress={openScore}
           />
         )
       }
     >
-      {step === 'players' ? (
+      {step === 'players' && (
         <LineUpPicker
           includesLeftPlayers
           sessionId={session.id}
           value={lineUp}
           onChange={setLineUp}
         />
-      ) : (
-        <>
+      )}
+      {/* Hidden rather than unmounted while the players change, so that a typed score stays. */}
+      {hasOpenedScore && (
+        <View style={step === 'players' && styles.hidden}>
           <ScoreForm
             labelA={describeSide(roster, lineUp.sideA)}
             labelB={describeSide(roster, lineUp.sideB)}
@@ -78,8 +87,10 @@ export function RecordGameSheet({ session, onClose }: { session: Session; onClos
             label={t('results.record.changePlayers')}
             onPress={() => setStep('players')}
           />
-        </>
+        </View>
       )}
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

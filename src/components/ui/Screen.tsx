@@ -22,7 +22,7 @@ function useScrollProps(onRefresh: RefreshHandler | undefined) {
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshContent() {
     setIsRefreshing(true);
     await onRefresh?.();
     setIsRefreshing(false);
@@ -34,7 +34,7 @@ function useScrollProps(onRefresh: RefreshHandler | undefined) {
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshContent}
         tintColor={colors.primary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}

@@ -7,6 +7,7 @@ export { Card, CardSlice, Divider, ListCard } from './Card';
 export { Chip } from './Chip';
 export { CodeField } from './CodeField';
 export { DateTimeField } from './DateTimeField';
+export { Disc } from './Disc';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { ErrorState } from './ErrorState';

@@ -64,7 +64,7 @@ export function createBoardSync({
     subscription.saveTimer ??= setTimeout(() => void saveBoard(sessionId), SAVE_DELAY_MS);
   }
 
-  function invalidate(subscription: Subscription) {
+  function markOutdated(subscription: Subscription) {
     clearTimeout(subscription.retryTimer);
     subscription.isCurrent = false;
     subscription.bufferedEvents = null;
@@ -74,7 +74,7 @@ export function createBoardSync({
   function retryLater(sessionId: string) {
     const subscription = subscriptions.get(sessionId);
     if (!subscription || !isConnected) return;
-    invalidate(subscription);
+    markOutdated(subscription);
     setStatus(sessionId, 'offline');
     subscription.retryTimer = setTimeout(() => void loadSnapshot(sessionId), RETRY_DELAY_MS);
   }
@@ -90,7 +90,7 @@ export function createBoardSync({
   async function loadSnapshot(sessionId: string): Promise<void> {
     const subscription = subscriptions.get(sessionId);
     if (!subscription || !isConnected || subscription.bufferedEvents) return;
-    invalidate(subscription);
+    markOutdated(subscription);
     const bufferedEvents: BoardEvent[] = [];
     subscription.bufferedEvents = bufferedEvents;
 
@@ -124,16 +124,16 @@ export function createBoardSync({
       setBoard(sessionId, cachedBoard);
   }
 
-  function subscribe(sessionId: string) {
+  function addSubscription(sessionId: string) {
     const subscription: Subscription = { isCurrent: false, bufferedEvents: null };
     subscriptions.set(sessionId, subscription);
     void restoreCachedBoard(sessionId, subscription);
     void loadSnapshot(sessionId);
   }
 
-  function unsubscribe(sessionId: string, subscription: Subscription) {
+  function removeSubscription(sessionId: string, subscription: Subscription) {
     void saveBoard(sessionId);
-    invalidate(subscription);
+    markOutdated(subscription);
     subscriptions.delete(sessionId);
     setStatus(sessionId, undefined);
     sendRequest('leave', { sessionId }).catch(() => undefined);
@@ -162,17 +162,17 @@ export function createBoardSync({
 
     setSubscribedSessions(sessionIds: string[]) {
       for (const [sessionId, subscription] of subscriptions) {
-        if (!sessionIds.includes(sessionId)) unsubscribe(sessionId, subscription);
+        if (!sessionIds.includes(sessionId)) removeSubscription(sessionId, subscription);
       }
       for (const sessionId of sessionIds) {
-        if (!subscriptions.has(sessionId)) subscribe(sessionId);
+        if (!subscriptions.has(sessionId)) addSubscription(sessionId);
       }
     },
 
     setConnected(nextIsConnected: boolean) {
       isConnected = nextIsConnected;
       for (const [sessionId, subscription] of subscriptions) {
-        invalidate(subscription);
+        markOutdated(subscription);
         void loadSnapshot(sessionId);
       }
     },

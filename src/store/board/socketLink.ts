@@ -37,7 +37,7 @@ export function createSocketLink({
     graceTimer = setTimeout(() => onOfflineChange(true), durationMs);
   }
 
-  function reconnect() {
+  function reconnectSocket() {
     socket.disconnect().connect();
   }
 
@@ -66,14 +66,14 @@ export function createSocketLink({
     socket,
     sendRequest: createRequestSender(socket, () => {
       onOfflineChange(true);
-      reconnect();
+      reconnectSocket();
     }),
 
     open() {
       startGracePeriod(OFFLINE_GRACE_MS);
       if (onlineManager.isOnline()) socket.connect();
       stopWatchingNetwork = onlineManager.subscribe((isOnline) =>
-        isOnline ? reconnect() : socket.disconnect(),
+        isOnline ? reconnectSocket() : socket.disconnect(),
       );
     },
 

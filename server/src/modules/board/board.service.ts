@@ -5,6 +5,7 @@ import { groups } from '../../db/schema.js';
 import { readConsistently } from '../../db/transaction.js';
 import { assignCourt } from '../planning/assign.rules.js';
 import { requireSessionRole } from '../session/session.access.js';
+import { readCachedBoard } from './board.cache.js';
 import type { AssignRequest, MoveRequest } from './board.requests.js';
 import { readBoard } from './board.repository.js';
 import { boardSnapshotSchema, type BoardSnapshot } from './board.schema.js';
@@ -31,8 +32,16 @@ export function getSnapshot(
   sessionId: string,
 ): Promise<BoardSnapshot> {
   return readConsistently(context.database, async (database) => {
-    const { role } = await requireSessionRole(database, sessionId, userId, 'member');
-    const board = await readBoard(database, sessionId);
+    const { role, sequenceNumber } = await requireSessionRole(
+      database,
+      sessionId,
+      userId,
+      'member',
+    );
+    const board = await readCachedBoard(context.boardCache, database, {
+      id: sessionId,
+      sequenceNumber,
+    });
     const group = getOnlyRow(
       await database
         .select({ name: groups.name })

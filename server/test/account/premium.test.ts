@@ -13,34 +13,34 @@ function createReceipt(days: number, subscriptionId: string = randomUUID()) {
   return `fake|${subscriptionId}|${clock.getTimeAfter({ days }).toISOString()}`;
 }
 
-function redeemReceipt(user: TestClient, receipt: string) {
+function postReceipt(user: TestClient, receipt: string) {
   return user.call('redeemReceipt', { body: { receipt } });
 }
 
 describe('a receipt', () => {
   it('grants premium until its end', async () => {
     const user = await server.createUser();
-    expect((await redeemReceipt(user, createReceipt(30))).isPremium).toBe(true);
+    expect((await postReceipt(user, createReceipt(30))).isPremium).toBe(true);
     clock.advance({ days: 30 });
     expect((await user.call('getUser')).isPremium).toBe(false);
   });
 
   it('that the store refuses grants nothing', async () => {
     const user = await server.createUser();
-    await expectError(redeemReceipt(user, 'unknown'), 'RECEIPT_INVALID');
+    await expectError(postReceipt(user, 'unknown'), 'RECEIPT_INVALID');
     expect((await user.call('getUser')).premiumUntil).toBeNull();
   });
 
   it('cannot be shared with another account', async () => {
     const receipt = createReceipt(30);
-    await redeemReceipt(await server.createUser(), receipt);
-    await expectError(redeemReceipt(await server.createUser(), receipt), 'RECEIPT_IN_USE');
+    await postReceipt(await server.createUser(), receipt);
+    await expectError(postReceipt(await server.createUser(), receipt), 'RECEIPT_IN_USE');
   });
 
   it('that is older never shortens the entitlement', async () => {
     const user = await server.createUser();
-    const { premiumUntil } = await redeemReceipt(user, createReceipt(60, user.id));
-    expect(await redeemReceipt(user, createReceipt(30, user.id))).toMatchObject({ premiumUntil });
+    const { premiumUntil } = await postReceipt(user, createReceipt(60, user.id));
+    expect(await postReceipt(user, createReceipt(30, user.id))).toMatchObject({ premiumUntil });
   });
 
   it('is refused by a server without a store adapter', async () => {
@@ -106,18 +106,18 @@ describe('analysis', () => {
 
   it('hides the older games on expiry and brings them back on renewal', async () => {
     const player = (await playGames(15)).getPlayer(0);
-    await redeemReceipt(player, createReceipt(30, player.id));
+    await postReceipt(player, createReceipt(30, player.id));
     const premiumAnalysis = await player.call('getAnalysis');
     expect(premiumAnalysis).toMatchObject({ isLimited: false, wins: 10, losses: 5 });
     clock.advance({ days: 31 });
     expect((await player.call('getAnalysis')).gameCount).toBe(10);
-    await redeemReceipt(player, createReceipt(30, player.id));
+    await postReceipt(player, createReceipt(30, player.id));
     expect(await player.call('getAnalysis')).toEqual(premiumAnalysis);
   });
 
   it('pages through every game of a premium user', async () => {
     const player = (await playGames(32)).getPlayer(0);
-    await redeemReceipt(player, createReceipt(30));
+    await postReceipt(player, createReceipt(30));
     const firstPage = await player.call('listPlayedGames');
     const secondPage = await player.call('listPlayedGames', { offset: firstPage.nextOffset });
     expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(32);

@@ -6,13 +6,14 @@ import '@/locales';
 import { reachabilityStore } from '@/services/api/client';
 import { queryClient } from '@/services/queryClient';
 import { forgetAccount } from '@/store/auth';
-import { hideToast } from '@/store/overlays';
+import { dismissOverlays, hideToast } from '@/store/overlays';
 
 afterEach(async () => {
   cleanup();
   await forgetAccount();
   await AsyncStorage.clear();
   queryClient.clear();
+  dismissOverlays();
   hideToast();
   onlineManager.setOnline(true);
   reachabilityStore.setState({ isServerReachable: true });

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Row, Text } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 import { useDisplayedScore, useLastScoreEntry } from '@/hooks/useBoard';
 import { useBoardAccess } from '@/hooks/useBoardAccess';
 import { useClubAction } from '@/hooks/useClubMutation';
@@ -80,6 +81,7 @@ export function ScoreActions(props: ScoreActionsProps) {
   const { sessionId, game, canScore, namesA, namesB } = props;
   const { t } = useTranslation();
   const score = useDisplayedScore(game);
+  const hasRoomForIcons = useWindowDimensions().width >= sizes.narrowWidth;
   const [isTyping, setIsTyping] = useState(false);
 
   if (game.status === 'finished' || score.isEndPending) return <ResultActions {...props} />;
@@ -115,13 +117,13 @@ export function ScoreActions(props: ScoreActionsProps) {
     <Row>
       <Button
         variant="secondary"
-        icon="keyboard-outline"
+        icon={hasRoomForIcons ? 'keyboard-outline' : undefined}
         label={t('score.type')}
         onPress={() => setIsTyping(true)}
         style={styles.button}
       />
       <Button
-        icon="flag-checkered"
+        icon={hasRoomForIcons ? 'flag-checkered' : undefined}
         label={t('score.finish')}
         onPress={finishEarly}
         style={styles.button}

@@ -70,7 +70,7 @@ export function SidePanel({
     <View
       style={[styles.panel, side === 'A' ? styles.sideA : styles.sideB]}
       onLayout={({ nativeEvent: { layout } }) =>
-        setFontSize(Math.min(layout.height * 0.42, layout.width * 0.3))
+        setFontSize(Math.min(layout.height * 0.42, layout.width * 0.27))
       }
     >
       <Row gap="lg" style={styles.names}>

@@ -83,3 +83,12 @@ test('a menu action with a disabled reason shows it and does not run', async () 
   expect(screen.getByText('Transfer ownership first')).toBeOnTheScreen();
   expect(onPress).not.toHaveBeenCalled();
 });
+
+test('a sheet that opens hides the toast before it', async () => {
+  await renderScreen();
+  act(() => showToast('Game recorded'));
+
+  act(() => showActionSheet({ title: 'Court 1', actions: [] }));
+
+  expect(screen.queryByText('Game recorded')).toBeNull();
+});

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { createStyles } from '@/hooks/useTheme';
+import { hideToast } from '@/store/overlays';
 
 /*
  * Sheets and dialogs are views above the navigator, not native modals. iOS presents one modal at a
@@ -50,6 +51,8 @@ export function Overlay({ placement, onDismiss, children }: OverlayProps) {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // An earlier toast would cover the new sheet's fields.
+    hideToast();
     return () => useLayers.setState(({ [id]: _removed, ...layers }) => layers, true);
   }, [id]);
 

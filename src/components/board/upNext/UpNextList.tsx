@@ -121,7 +121,6 @@ export function UpNextList({ sessionId }: { sessionId: string }) {
               style={styles.button}
             />
             <Button
-              icon="auto-fix"
               label={t('board.upNext.suggest')}
               isPending={prepareGame.isPending}
               onPress={() => suggestGame({ mode: 'auto' })}

@@ -58,7 +58,7 @@ export async function startApiServer() {
   let serverProcess: ChildProcess | undefined;
 
   /** Does nothing while the server runs. */
-  async function start() {
+  async function startProcess() {
     serverProcess ??= spawn(process.execPath, ['dist/index.js'], {
       ...processOptions,
       stdio: 'inherit',
@@ -67,18 +67,18 @@ export async function startApiServer() {
   }
 
   /** Ends the process without a graceful shutdown, as a crash would. */
-  async function kill() {
+  async function killProcess() {
     if (serverProcess?.kill('SIGKILL')) await once(serverProcess, 'exit');
     serverProcess = undefined;
   }
 
   await dropDatabase();
   await runQuery('postgres', `CREATE DATABASE ${DATABASE_NAME}`);
-  await start();
+  await startProcess();
 
   return {
-    start,
-    kill,
+    start: startProcess,
+    kill: killProcess,
     query: <Row extends QueryResultRow>(sql: string, values?: unknown[]) =>
       runQuery<Row>(DATABASE_NAME, sql, values),
     runOperatorCommand: (...commandArguments: string[]) =>
@@ -87,7 +87,7 @@ export async function startApiServer() {
         encoding: 'utf8',
       }),
     async close() {
-      await kill();
+      await killProcess();
       await dropDatabase();
     },
   };

@@ -68,27 +68,27 @@ function launchApp(model: BoardModel, messages: Message[], disk: Disk, history: 
       const timeOut = () => failRequest('timeout');
 
       /** Only the first copy of a repeated request is acknowledged. */
-      function acknowledge(deliver: () => void) {
+      function queueAcknowledgement(deliver: () => void) {
         if (!isAnswered) messages.push({ deliver, timeOut });
         isAnswered = true;
       }
 
-      function deliver() {
+      function deliverRequest() {
         const { scoreA, scoreB } = model.getGame();
         try {
           const result = model.handleRequest(name, request);
           if (name === 'score')
             history.writes.push({ replacedScore: { scoreA, scoreB }, expectedScore });
-          acknowledge(() => resolve(result));
+          queueAcknowledgement(() => resolve(result));
         } catch (error) {
           if (!(error instanceof RefusalError)) throw error;
           messages.push({ deliver: () => void sync.loadSnapshot(SESSION_ID) });
-          acknowledge(() => reject(new ApiError(toServerFailure(400, error))));
+          queueAcknowledgement(() => reject(new ApiError(toServerFailure(400, error))));
         }
       }
 
       pendingRequests.add(failRequest);
-      messages.push({ deliver, timeOut });
+      messages.push({ deliver: deliverRequest, timeOut });
     });
 
   const queue: ScoreQueueStorage = {
